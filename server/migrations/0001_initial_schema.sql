@@ -1,3 +1,10 @@
+CREATE TABLE "market_holidays" (
+	"market" text NOT NULL,
+	"date" date NOT NULL,
+	"early_close_time" text,
+	CONSTRAINT "market_holidays_market_date_pk" PRIMARY KEY("market","date")
+);
+--> statement-breakpoint
 CREATE TABLE "mention_counts" (
 	"symbol" text PRIMARY KEY NOT NULL,
 	"mentions" integer NOT NULL,
