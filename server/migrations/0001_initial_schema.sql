@@ -41,6 +41,11 @@ CREATE TABLE "news_items" (
 	CONSTRAINT "news_items_deduplication_key_unique" UNIQUE("deduplication_key")
 );
 --> statement-breakpoint
+CREATE TABLE "requested_symbols" (
+	"symbol" text PRIMARY KEY NOT NULL,
+	"requested_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE INDEX "reddit_mentions_created_at_index" ON "reddit_mentions" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "news_items_feed_index" ON "news_items" USING btree ("is_in_main_feed","published_at","source");--> statement-breakpoint
 CREATE INDEX "news_items_symbols_index" ON "news_items" USING gin ("symbols");
