@@ -5,6 +5,64 @@ CREATE TABLE "market_holidays" (
 	CONSTRAINT "market_holidays_market_date_pk" PRIMARY KEY("market","date")
 );
 --> statement-breakpoint
+CREATE TABLE "fx_rates" (
+	"currency" text PRIMARY KEY NOT NULL,
+	"units_per_usd" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "initial_load" (
+	"is_complete" boolean PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"symbol" text PRIMARY KEY NOT NULL,
+	"ticker" text NOT NULL,
+	"market" text NOT NULL,
+	"exchange" text NOT NULL,
+	"name" text NOT NULL,
+	"currency" text NOT NULL,
+	"sector" text,
+	"industry" text,
+	"market_cap" double precision,
+	"is_sample" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "live_quotes" (
+	"symbol" text PRIMARY KEY NOT NULL,
+	"session_date" date NOT NULL,
+	"quoted_at" timestamp with time zone NOT NULL,
+	"price" double precision NOT NULL,
+	"open" double precision,
+	"high" double precision,
+	"low" double precision,
+	"volume" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "market_sessions" (
+	"market" text PRIMARY KEY NOT NULL,
+	"latest_session_date" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "price_histories" (
+	"symbol" text PRIMARY KEY NOT NULL,
+	"bars" "bytea" NOT NULL,
+	"is_backfilled" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "splits" (
+	"symbol" text NOT NULL,
+	"date" date NOT NULL,
+	"new_shares" double precision NOT NULL,
+	"old_shares" double precision NOT NULL,
+	CONSTRAINT "splits_symbol_date_pk" PRIMARY KEY("symbol","date")
+);
+--> statement-breakpoint
+CREATE TABLE "symbol_renames" (
+	"old_symbol" text PRIMARY KEY NOT NULL,
+	"new_symbol" text NOT NULL,
+	"date" date NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "mention_counts" (
 	"symbol" text PRIMARY KEY NOT NULL,
 	"mentions" integer NOT NULL,
@@ -41,11 +99,58 @@ CREATE TABLE "news_items" (
 	CONSTRAINT "news_items_deduplication_key_unique" UNIQUE("deduplication_key")
 );
 --> statement-breakpoint
+CREATE TABLE "quotes" (
+	"symbol" text PRIMARY KEY NOT NULL,
+	"ticker" text NOT NULL,
+	"name" text NOT NULL,
+	"exchange" text NOT NULL,
+	"country" text NOT NULL,
+	"currency" text NOT NULL,
+	"sector" text,
+	"industry" text,
+	"price" double precision NOT NULL,
+	"price_usd" double precision,
+	"open" double precision,
+	"day_high" double precision,
+	"day_low" double precision,
+	"previous_close" double precision,
+	"change_pct" double precision,
+	"gap_pct" double precision,
+	"day_range_pct" double precision,
+	"volume" bigint NOT NULL,
+	"avg_volume20" double precision,
+	"relative_volume" double precision,
+	"dollar_volume" double precision,
+	"market_cap" double precision,
+	"high52" double precision,
+	"low52" double precision,
+	"pct_below_high52" double precision,
+	"is_new_high" boolean NOT NULL,
+	"is_new_low" boolean NOT NULL,
+	"rsi14" double precision,
+	"sma50" double precision,
+	"macd" double precision,
+	"macd_signal" double precision,
+	"splits" jsonb NOT NULL,
+	"has_unverified_gap" boolean NOT NULL,
+	"liquidity_grade" text,
+	"risk_flags" text[] NOT NULL,
+	"session_date" date NOT NULL,
+	"last_trade_date" date,
+	"is_stale" boolean NOT NULL,
+	"quoted_at" timestamp with time zone NOT NULL,
+	"fetched_at" timestamp with time zone NOT NULL,
+	"is_sample" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "requested_symbols" (
 	"symbol" text PRIMARY KEY NOT NULL,
 	"requested_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "live_quotes" ADD CONSTRAINT "live_quotes_symbol_listings_symbol_fk" FOREIGN KEY ("symbol") REFERENCES "public"."listings"("symbol") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "price_histories" ADD CONSTRAINT "price_histories_symbol_listings_symbol_fk" FOREIGN KEY ("symbol") REFERENCES "public"."listings"("symbol") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
+CREATE INDEX "listings_market_index" ON "listings" USING btree ("market");--> statement-breakpoint
 CREATE INDEX "reddit_mentions_created_at_index" ON "reddit_mentions" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "news_items_feed_index" ON "news_items" USING btree ("is_in_main_feed","published_at","source");--> statement-breakpoint
 CREATE INDEX "news_items_symbols_index" ON "news_items" USING gin ("symbols");
