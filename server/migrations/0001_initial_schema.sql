@@ -1,3 +1,10 @@
+CREATE TABLE "call_usage" (
+	"date" date NOT NULL,
+	"budget" text NOT NULL,
+	"call_count" integer NOT NULL,
+	CONSTRAINT "call_usage_date_budget_pk" PRIMARY KEY("date","budget")
+);
+--> statement-breakpoint
 CREATE TABLE "market_holidays" (
 	"market" text NOT NULL,
 	"date" date NOT NULL,
