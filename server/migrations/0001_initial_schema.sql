@@ -147,7 +147,12 @@ CREATE TABLE "quotes" (
 	"is_stale" boolean NOT NULL,
 	"quoted_at" timestamp with time zone NOT NULL,
 	"fetched_at" timestamp with time zone NOT NULL,
-	"is_sample" boolean NOT NULL
+	"is_sample" boolean NOT NULL,
+	"is_above_sma50" boolean GENERATED ALWAYS AS (case when abs(price - sma50) > 1e-9 * price then price > sma50 end) STORED,
+	"has_recent_reverse_split" boolean GENERATED ALWAYS AS ('recentReverseSplit' = any(risk_flags)) STORED,
+	"symbol_key" text GENERATED ALWAYS AS (regexp_replace(translate(upper(symbol), './ ', '---'), '^0+(?=.)', '')) STORED,
+	"ticker_key" text GENERATED ALWAYS AS (regexp_replace(translate(upper(ticker), './ ', '---'), '^0+(?=.)', '')) STORED,
+	"name_words" "tsvector" GENERATED ALWAYS AS (to_tsvector('simple', regexp_replace(regexp_replace(normalize(name, nfkd), '[\u0300-\u036f\u0027\u2019]', '', 'g'), '[[:punct:]]', ' ', 'g'))) STORED
 );
 --> statement-breakpoint
 CREATE TABLE "requested_symbols" (
@@ -160,4 +165,6 @@ ALTER TABLE "price_histories" ADD CONSTRAINT "price_histories_symbol_listings_sy
 CREATE INDEX "listings_market_index" ON "listings" USING btree ("market");--> statement-breakpoint
 CREATE INDEX "reddit_mentions_created_at_index" ON "reddit_mentions" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "news_items_feed_index" ON "news_items" USING btree ("is_in_main_feed","published_at","source");--> statement-breakpoint
-CREATE INDEX "news_items_symbols_index" ON "news_items" USING gin ("symbols");
+CREATE INDEX "news_items_symbols_index" ON "news_items" USING gin ("symbols");--> statement-breakpoint
+CREATE INDEX "quotes_symbol_key_index" ON "quotes" USING btree ("symbol_key" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "quotes_name_words_index" ON "quotes" USING gin ("name_words");

@@ -5,6 +5,7 @@ import { createTextSchema } from '../http/validation.js';
 import { liquidityGradeSchema, riskFlagCodeSchema } from '../risk/schemas.js';
 
 const MAX_SYMBOL_LENGTH = 40;
+const MAX_SYMBOL_COUNT = 100;
 
 /** A symbol in a request: ticker plus market, such as `BRK-B.US`. */
 export const symbolSchema = createTextSchema(MAX_SYMBOL_LENGTH).toUpperCase();
@@ -60,4 +61,28 @@ export const quoteSchema = z
 
 export type Quote = z.infer<typeof quoteSchema>;
 
-export const quotePageSchema = createPageSchema(quoteSchema);
+export const quotePageSchema = createPageSchema(quoteSchema).meta({ id: 'QuotePage' });
+
+export const quotesRequestSchema = z.object({
+  symbols: z
+    .string()
+    .describe(`Comma-separated, at most ${MAX_SYMBOL_COUNT}`)
+    .transform((list) => list.split(','))
+    .pipe(z.array(symbolSchema).max(MAX_SYMBOL_COUNT)),
+});
+
+const renamedSymbolSchema = z
+  .object({ oldSymbol: z.string(), newSymbol: z.string() })
+  .meta({ id: 'RenamedSymbol' });
+
+export type RenamedSymbol = z.infer<typeof renamedSymbolSchema>;
+
+export const quoteLookupSchema = z
+  .object({
+    items: z.array(quoteSchema).describe('In request order; a renamed stock has its new symbol'),
+    unknownSymbols: z.array(z.string()),
+    renamedSymbols: z.array(renamedSymbolSchema),
+  })
+  .meta({ id: 'QuoteLookup' });
+
+export type QuoteLookup = z.infer<typeof quoteLookupSchema>;

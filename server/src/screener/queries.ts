@@ -1,0 +1,52 @@
+import { and, gte, type Column, type SQL } from 'drizzle-orm';
+
+import type { CoreDependencies } from '../dependencies.js';
+import { addDays } from '../exchanges/local-time.js';
+import type { Page } from '../http/pagination.js';
+import { sortDescending, type QuoteReader } from '../quotes/quote-reader.js';
+import type { Quote } from '../quotes/schemas.js';
+import { quotes } from '../quotes/tables.js';
+import { buildFilterCondition } from './filters.js';
+import {
+  MAX_SYMBOL_LIST_LENGTH,
+  type ScreenerFilter,
+  type ScreenerRequest,
+  type ScreenerSort,
+} from './schemas.js';
+
+const MAX_DAYS_WITHOUT_TRADE = 30;
+
+const SORT_COLUMNS: Record<ScreenerSort, Column> = {
+  changePct: quotes.changePct,
+  relativeVolume: quotes.relativeVolume,
+  dollarVolume: quotes.dollarVolume,
+  price: quotes.priceUsd,
+  marketCap: quotes.marketCap,
+};
+
+function buildScreenCondition(filter: ScreenerFilter, now: Date): SQL | undefined {
+  const earliestTradeDate = addDays(now.toISOString().slice(0, 10), -MAX_DAYS_WITHOUT_TRADE);
+  return and(gte(quotes.lastTradeDate, earliestTradeDate), buildFilterCondition(filter));
+}
+
+export function screenQuotes(
+  reader: QuoteReader,
+  { sort, limit, offset, ...filter }: ScreenerRequest,
+  now: Date,
+): Promise<Page<Quote>> {
+  const orderBy = [sortDescending(SORT_COLUMNS[sort ?? 'changePct'])];
+  return reader.findPage({ where: buildScreenCondition(filter, now), orderBy }, { limit, offset });
+}
+
+/** Returns null when more than `MAX_SYMBOL_LIST_LENGTH` stocks match. */
+export async function screenSymbols(
+  { database, clock }: CoreDependencies,
+  filter: ScreenerFilter,
+): Promise<string[] | null> {
+  const rows = await database
+    .select({ symbol: quotes.symbol })
+    .from(quotes)
+    .where(buildScreenCondition(filter, clock.now()))
+    .limit(MAX_SYMBOL_LIST_LENGTH + 1);
+  return rows.length > MAX_SYMBOL_LIST_LENGTH ? null : rows.map(({ symbol }) => symbol).sort();
+}
