@@ -1,5 +1,6 @@
-import { LRUCache } from 'lru-cache';
 import { DateTime, IANAZone } from 'luxon';
+
+import { createMemoCache } from './memo-cache.js';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -14,29 +15,31 @@ export interface LocalTime {
 }
 
 // A time zone lookup goes through Intl, which is too slow to repeat for every row of a response.
-const conversions = new LRUCache<string, number, () => number>({
-  max: MAX_CACHED_CONVERSION_COUNT,
-  memoMethod: (_key, _staleValue, { context: convert }) => convert(),
-});
+const getConversion = createMemoCache<number>(MAX_CACHED_CONVERSION_COUNT);
 
 /** Relies on every zone in the market table changing its offset on a whole UTC hour. */
 export function convertToLocalTime(instant: Date, timeZone: string): LocalTime {
   const epochMs = instant.getTime();
-  const offsetMinutes = conversions.memo(`${timeZone} ${Math.floor(epochMs / HOUR_MS)}`, {
-    context: () => IANAZone.create(timeZone).offset(epochMs),
-  });
+  const offsetMinutes = getConversion(`${timeZone} ${Math.floor(epochMs / HOUR_MS)}`, () =>
+    IANAZone.create(timeZone).offset(epochMs),
+  );
   const isoText = new Date(epochMs + offsetMinutes * MINUTE_MS).toISOString();
   return { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
 }
 
 export function convertToInstant({ date, time }: LocalTime, timeZone: string): Date {
-  const epochMs = conversions.memo(`${timeZone} ${date}T${time}`, {
-    context: () => DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).toMillis(),
-  });
+  const epochMs = getConversion(`${timeZone} ${date}T${time}`, () =>
+    DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).toMillis(),
+  );
   return new Date(epochMs);
 }
 
 /** Takes and returns `YYYY-MM-DD`. `dayCount` may be negative. */
 export function addDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** 0 is Sunday. */
+export function getWeekday(date: string): number {
+  return new Date(date).getUTCDay();
 }

@@ -1,6 +1,6 @@
 import type { MarketHoliday } from '../providers/market-data-provider.js';
 import { getMarket } from './exchanges.js';
-import { addDays, convertToInstant, convertToLocalTime } from './local-time.js';
+import { addDays, convertToInstant, convertToLocalTime, getWeekday } from './local-time.js';
 
 export interface CalendarHoliday extends MarketHoliday {
   market: string;
@@ -21,8 +21,7 @@ export class TradingCalendar {
 
   isTradingDay(market: string, date: string): boolean {
     const isClosedAllDay = this.findHoliday(market, date)?.earlyCloseTime === null;
-    const weekday = new Date(date).getUTCDay();
-    return !isClosedAllDay && getMarket(market).tradingWeekdays.includes(weekday);
+    return !isClosedAllDay && getMarket(market).tradingWeekdays.includes(getWeekday(date));
   }
 
   /** Returns false during a lunch break, and from the closing minute on. */
