@@ -1,4 +1,4 @@
-import { createMemoCache } from '../../src/exchanges/memo-cache.js';
+import { createMemoCache } from '../../src/cache/memo-cache.js';
 import { getMarket, MARKETS } from '../../src/exchanges/exchanges.js';
 import { addDays, DAY_MS, getWeekday, MINUTE_MS } from '../../src/exchanges/local-time.js';
 import { TradingCalendar, type CalendarHoliday } from '../../src/exchanges/trading-calendar.js';

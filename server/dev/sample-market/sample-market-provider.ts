@@ -1,7 +1,7 @@
 import { INTERVAL_MINUTE_COUNTS } from '../../src/candles/intervals.js';
 import type { Clock } from '../../src/clock.js';
 import { isOtcExchange } from '../../src/exchanges/exchanges.js';
-import { createMemoCache } from '../../src/exchanges/memo-cache.js';
+import { createMemoCache } from '../../src/cache/memo-cache.js';
 import type {
   CompanyProfile,
   DailyBar,

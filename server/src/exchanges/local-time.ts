@@ -1,6 +1,6 @@
 import { DateTime, IANAZone } from 'luxon';
 
-import { createMemoCache } from './memo-cache.js';
+import { createMemoCache } from '../cache/memo-cache.js';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
