@@ -1,5 +1,8 @@
 import { quotes, type QuoteRow } from '../src/quotes/tables.js';
 
+/** A statement takes at most 65,535 parameters. */
+const INSERT_BATCH_SIZE = 500;
+
 /** Returns an unchanged Nasdaq stock that traded in the session of DEFAULT_TEST_TIME. */
 export function buildQuoteRow({ symbol = 'TEST.US', ...fields }: Partial<QuoteRow> = {}): QuoteRow {
   return {
@@ -49,5 +52,13 @@ export function buildQuoteRow({ symbol = 'TEST.US', ...fields }: Partial<QuoteRo
 }
 
 export async function insertQuotes({ database }, rows: Partial<QuoteRow>[]) {
-  await database.insert(quotes).values(rows.map(buildQuoteRow));
+  for (let index = 0; index < rows.length; index += INSERT_BATCH_SIZE) {
+    const batch = rows.slice(index, index + INSERT_BATCH_SIZE);
+    await database.insert(quotes).values(batch.map(buildQuoteRow));
+  }
+}
+
+/** Returns the symbols of a list response, in order. */
+export function getSymbols(response): string[] {
+  return response.body.items.map(({ symbol }) => symbol);
 }
