@@ -15,11 +15,11 @@ describe('calculateAvailableCalls', () => {
   it("withholds the US session's unused reserve from scheduled jobs", () => {
     const usage = { usSession: 2_000 };
 
-    expect(calculateAvailableCalls('scheduled', usage, DAILY_LIMIT, FRIDAY_NOON)).toBe(48_000);
+    expect(calculateAvailableCalls('scheduled', usage, DAILY_LIMIT, FRIDAY_NOON)).toBe(47_000);
   });
 
   it('withholds every reserve from the backfill', () => {
-    expect(calculateAvailableCalls('backfill', {}, DAILY_LIMIT, FRIDAY_NOON)).toBe(25_000);
+    expect(calculateAvailableCalls('backfill', {}, DAILY_LIMIT, FRIDAY_NOON)).toBe(24_000);
   });
 
   it.each([
@@ -40,7 +40,7 @@ describe('calculateAvailableCalls', () => {
   });
 
   it('refuses API lookups under their cap when only reserves remain', () => {
-    const usage = { scheduled: 48_000 };
+    const usage = { scheduled: 47_000 };
 
     expect(calculateAvailableCalls('apiLookups', usage, DAILY_LIMIT, FRIDAY_NOON)).toBe(0);
   });

@@ -6,7 +6,7 @@ const PURPOSES = ['usSession', 'scheduled', 'requestedQuotes', 'apiLookups', 'ba
 export type CallPurpose = (typeof PURPOSES)[number];
 
 const RESERVED_CALLS: Record<CallPurpose, number> = {
-  usSession: 52_000,
+  usSession: 53_000,
   scheduled: 17_000,
   requestedQuotes: 2_000,
   apiLookups: 4_000,

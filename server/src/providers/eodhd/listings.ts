@@ -1,0 +1,67 @@
+import { z } from 'zod';
+
+import { getMarket } from '../../exchanges/exchanges.js';
+import type { Listing } from '../market-data-provider.js';
+import type { EodhdClient } from './client.js';
+import { codeSchema, optionalTextSchema } from './fields.js';
+
+const MUTUAL_FUND_VENUE = 'NMFQS';
+
+/** Any other US venue, including the provider's "unknown", becomes `OTC`. */
+const US_EXCHANGES_BY_VENUE = new Map([
+  ['NASDAQ', 'NASDAQ'],
+  ['NYSE', 'NYSE'],
+  ['NYSE ARCA', 'NYSE'],
+  // The exchange table has no Cboe row, and its few listings must not be labelled OTC.
+  ['BATS', 'AMEX'],
+  ['AMEX', 'AMEX'],
+  ['NYSE MKT', 'AMEX'],
+  ['OTCQX', 'OTCQX'],
+  ['OTCQB', 'OTCQB'],
+  ['PINK', 'PINK'],
+  ['OTCID', 'PINK'],
+  ['OTCGREY', 'GREY'],
+]);
+
+/** Upper-casing these would turn pence into pounds and cents into rand. */
+const MINOR_UNIT_CODES = new Map([
+  ['GBp', 'GBX'],
+  ['ZAc', 'ZAC'],
+]);
+
+const MINOR_UNITS_BY_MARKET = new Map([
+  ['LSE', 'GBX'],
+  ['JSE', 'ZAC'],
+]);
+
+const listingRowSchema = z.object({
+  Code: codeSchema,
+  Name: optionalTextSchema,
+  Exchange: optionalTextSchema,
+  Currency: optionalTextSchema,
+  Type: optionalTextSchema,
+});
+
+/** A value that is not a currency code becomes the unit in which the market usually quotes. */
+function normalizeCurrency(currency: string | null, market: string): string {
+  if (currency === null || !/^[a-z]{3}$/i.test(currency)) {
+    return MINOR_UNITS_BY_MARKET.get(market) ?? getMarket(market).currency;
+  }
+  return MINOR_UNIT_CODES.get(currency) ?? currency.toUpperCase();
+}
+
+export async function fetchListings(client: EodhdClient, market: string): Promise<Listing[]> {
+  const rows = await client.fetchRows(
+    { route: 'exchange-symbol-list', subject: market, callCount: 1 },
+    listingRowSchema,
+  );
+  return rows
+    .filter((row) => row.Type === 'Common Stock' && row.Exchange !== MUTUAL_FUND_VENUE)
+    .map((row) => ({
+      symbol: `${row.Code}.${market}`,
+      ticker: row.Code,
+      exchange: market === 'US' ? (US_EXCHANGES_BY_VENUE.get(row.Exchange ?? '') ?? 'OTC') : market,
+      name: row.Name ?? row.Code,
+      currency: normalizeCurrency(row.Currency, market),
+    }));
+}
