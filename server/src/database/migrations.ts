@@ -4,7 +4,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 
 import type { Database } from './client.js';
 
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 export async function applyMigrations(database: Database): Promise<void> {
   await migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
