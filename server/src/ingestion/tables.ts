@@ -5,6 +5,7 @@ import {
   date,
   doublePrecision,
   index,
+  integer,
   pgTable,
   primaryKey,
   text,
@@ -41,7 +42,7 @@ export const priceHistories = pgTable('price_histories', {
     .references(() => listings.symbol, CASCADE),
   /** The provider's daily bars, before split repair, in the format of bar-encoding.ts. */
   bars: bytea().notNull(),
-  /** False while the row holds only end-of-day bars. */
+  /** False until the provider's history is stored, and again after a split. */
   isBackfilled: boolean().notNull(),
 });
 
@@ -84,10 +85,12 @@ export const symbolRenames = pgTable('symbol_renames', {
   date: date().notNull(),
 });
 
-/** A market has a row once one of its sessions has been loaded completely. */
-export const marketSessions = pgTable('market_sessions', {
-  market: text().primaryKey(),
+/** An exchange has a row once one of its sessions has been loaded completely. */
+export const exchangeSessions = pgTable('exchange_sessions', {
+  exchange: text().primaryKey(),
   latestSessionDate: date().notNull(),
+  /** The number of stocks with a bar in that session. */
+  barCount: integer().notNull(),
 });
 
 /** Has a row once the initial load is complete. */

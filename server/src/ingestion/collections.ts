@@ -1,0 +1,35 @@
+/** Bounds the number of price histories that are in memory at once. */
+const BATCH_SIZE = 250;
+
+export function splitIntoBatches<Item>(items: Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, batchIndex) =>
+    items.slice(batchIndex * BATCH_SIZE, (batchIndex + 1) * BATCH_SIZE),
+  );
+}
+
+export function appendToGroup<Item, Key>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
+  const group = groups.get(key);
+  if (group) {
+    group.push(item);
+  } else {
+    groups.set(key, [item]);
+  }
+}
+
+/** Equivalent to `Map.groupBy`, which Node 20 lacks. */
+export function groupBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    appendToGroup(groups, getKey(item), item);
+  }
+  return groups;
+}
+
+/** Of several items with one symbol, the last is kept. */
+export function indexBySymbol<Item extends { symbol: string }>(items: Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.symbol, item]));
+}
+
+export function listSymbols(items: { symbol: string }[]): string[] {
+  return [...new Set(items.map(({ symbol }) => symbol))];
+}

@@ -1,0 +1,32 @@
+import { pipeline } from 'node:stream/promises';
+
+import { from as copyFrom } from 'pg-copy-streams';
+
+import { encodeBars } from './bar-encoding.js';
+import { equalsAny } from './bulk-sql.js';
+import { listSymbols } from './collections.js';
+import type { MarketTransaction } from './market-transaction.js';
+import type { PriceHistory } from './stock-history.js';
+import { priceHistories } from './tables.js';
+
+const COPY_STATEMENT = 'copy price_histories (symbol, bars, is_backfilled) from stdin (format csv)';
+
+function* formatCsvLines(histories: PriceHistory[]): Generator<string> {
+  for (const { symbol, bars, isBackfilled } of histories) {
+    const quotedSymbol = `"${symbol.replaceAll('"', '""')}"`;
+    yield `${quotedSymbol},\\x${encodeBars(bars).toString('hex')},${String(isBackfilled)}\n`;
+  }
+}
+
+/** Replaces the stored rows of `histories`. */
+export async function copyHistories(
+  database: MarketTransaction['database'],
+  histories: PriceHistory[],
+): Promise<void> {
+  if (histories.length === 0) {
+    return;
+  }
+  const symbols = listSymbols(histories);
+  await database.delete(priceHistories).where(equalsAny(priceHistories.symbol, symbols));
+  await pipeline(formatCsvLines(histories), database.$client.query(copyFrom(COPY_STATEMENT)));
+}

@@ -1,0 +1,72 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
+
+import type { CoreDependencies } from '../dependencies.js';
+import { addDays } from '../exchanges/local-time.js';
+import type { DailyBar, DateRange } from '../providers/market-data-provider.js';
+import { equalsAny } from './bulk-sql.js';
+import { indexBySymbol, listSymbols } from './collections.js';
+import { createClosedSessionFilter } from './market-context.js';
+import { runMarketTransactions } from './market-transaction.js';
+import { mergeBars } from './merge-bars.js';
+import { normalizeBars } from './normalize-bars.js';
+import { listings, priceHistories } from './tables.js';
+import { updateStocks } from './update-stocks.js';
+
+/** Holds at least 300 sessions in every market. */
+const HISTORY_DAY_COUNT = 480;
+
+export interface FetchedHistory {
+  symbol: string;
+  bars: DailyBar[];
+}
+
+/** Returns the dates to request. It ends a day after the UTC date, which eastern markets reach. */
+export function getHistoryRange(now: Date): DateRange {
+  const today = now.toISOString().slice(0, 10);
+  return { from: addDays(today, -HISTORY_DAY_COUNT), to: addDays(today, 1) };
+}
+
+export async function findSymbolsWithoutHistory(
+  database: NodePgDatabase,
+  market: string,
+): Promise<string[]> {
+  const rows = await database
+    .select({ symbol: listings.symbol })
+    .from(listings)
+    .leftJoin(priceHistories, eq(priceHistories.symbol, listings.symbol))
+    .where(and(eq(listings.market, market), sql`${priceHistories.isBackfilled} is not true`))
+    .orderBy(listings.symbol);
+  return listSymbols(rows);
+}
+
+/** Makes `findSymbolsWithoutHistory` return `symbols` again. Their stored bars stay in use. */
+export async function resetHistories(database: NodePgDatabase, symbols: string[]): Promise<void> {
+  await database
+    .update(priceHistories)
+    .set({ isBackfilled: false })
+    .where(equalsAny(priceHistories.symbol, symbols));
+}
+
+/**
+ * Replaces each stock's bars up to the last fetched date, because the provider may have rescaled
+ * them. A history without bars keeps the stored ones, and only counts as fetched.
+ */
+export async function storeDailyBars(
+  dependencies: CoreDependencies,
+  histories: FetchedHistory[],
+): Promise<void> {
+  const historiesBySymbol = indexBySymbol(histories);
+  await runMarketTransactions(dependencies, histories, async (transaction, marketHistories) => {
+    const isClosedSession = createClosedSessionFilter(transaction);
+    await updateStocks(transaction, listSymbols(marketHistories), ({ history }) => {
+      const fetchedBars = historiesBySymbol.get(history.symbol)?.bars ?? [];
+      const validBars = normalizeBars(fetchedBars.filter(isClosedSession));
+      const lastDate = validBars.at(-1)?.date;
+      const laterBars = history.bars.filter(
+        ({ date }) => lastDate === undefined || date > lastDate,
+      );
+      return { history: { ...history, bars: mergeBars(validBars, laterBars), isBackfilled: true } };
+    });
+  });
+}

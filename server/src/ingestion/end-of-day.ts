@@ -1,0 +1,50 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import type { CoreDependencies } from '../dependencies.js';
+import type { DailyBar, EndOfDayBar } from '../providers/market-data-provider.js';
+import { indexBySymbol } from './collections.js';
+import { advanceExchangeSessions } from './exchange-sessions.js';
+import { loadLatestSessionDates } from './load-status.js';
+import { selectMarketCap } from './market-caps.js';
+import { createClosedSessionFilter, type MarketContext } from './market-context.js';
+import { runMarketTransaction } from './market-transaction.js';
+import { mergeBars } from './merge-bars.js';
+import { isPositive, normalizeBars } from './normalize-bars.js';
+import { loadMarketSymbols, type StoredStock } from './stock-history.js';
+import { updateStocks, type StockChanges } from './update-stocks.js';
+
+function containsBar(storedBars: DailyBar[], bar: DailyBar): boolean {
+  const storedBar = storedBars.findLast(({ date }) => date === bar.date);
+  return isDeepStrictEqual([storedBar], normalizeBars([bar]));
+}
+
+function applyBar(stock: StoredStock, bar: EndOfDayBar, context: MarketContext): StockChanges {
+  const { history } = stock;
+  const listing = { ...stock.listing, marketCap: selectMarketCap(stock, bar.marketCap, context) };
+  return containsBar(history.bars, bar)
+    ? { listing }
+    : { listing, history: { ...history, bars: mergeBars(history.bars, [bar]) } };
+}
+
+/**
+ * Stores one bulk day of a market: its bars, its market caps and the exchanges' latest sessions.
+ * Every quote of the market is derived again, because a stock without a bar may now be stale.
+ */
+export async function storeEndOfDayBars(
+  dependencies: CoreDependencies,
+  market: string,
+  bars: EndOfDayBar[],
+): Promise<void> {
+  await runMarketTransaction(dependencies, market, async (transaction) => {
+    const isClosedSession = createClosedSessionFilter(transaction);
+    const validBars = bars.filter((bar) => isPositive(bar.close) && isClosedSession(bar));
+    await advanceExchangeSessions(transaction, validBars);
+    const latestSessionDates = await loadLatestSessionDates(transaction.database);
+    const symbols = await loadMarketSymbols(transaction.database, market);
+    const barsBySymbol = indexBySymbol(validBars);
+    await updateStocks({ ...transaction, latestSessionDates }, symbols, (stock) => {
+      const bar = barsBySymbol.get(stock.listing.symbol);
+      return bar ? applyBar(stock, bar, transaction) : {};
+    });
+  });
+}

@@ -1,0 +1,58 @@
+import type { CoreDependencies } from '../dependencies.js';
+import type { Listing } from '../providers/market-data-provider.js';
+import { quotes } from '../quotes/tables.js';
+import { equalsAny, upsertChangedRows } from './bulk-sql.js';
+import { indexBySymbol } from './collections.js';
+import { runMarketTransaction, type MarketTransaction } from './market-transaction.js';
+import { recomputeQuotes } from './update-stocks.js';
+import { loadMarketSymbols } from './stock-history.js';
+import { listings, splits } from './tables.js';
+
+/** A list that lacks a larger share of the stored symbols is treated as truncated. */
+const MAX_DELISTED_SHARE = 0.5;
+
+export interface MarketListings {
+  market: string;
+  /** Every common stock of the market. */
+  listings: Listing[];
+  isSample: boolean;
+}
+
+async function deleteStocks({ database }: MarketTransaction, symbols: string[]): Promise<void> {
+  for (const table of [listings, quotes, splits]) {
+    await database.delete(table).where(equalsAny(table.symbol, symbols));
+  }
+}
+
+/** Adds and updates a market's listings, and deletes the stocks that are no longer listed. */
+export async function storeListings(
+  dependencies: CoreDependencies,
+  { market, listings: currentListings, isSample }: MarketListings,
+): Promise<void> {
+  const listingsBySymbol = indexBySymbol(currentListings);
+  const rows = [...listingsBySymbol.values()].map(
+    ({ symbol, ticker, exchange, name, currency }) => ({
+      symbol,
+      ticker,
+      market,
+      exchange,
+      name: name.trim() || ticker,
+      currency,
+      isSample,
+    }),
+  );
+  await runMarketTransaction(dependencies, market, async (transaction) => {
+    const storedSymbols = await loadMarketSymbols(transaction.database, market);
+    const absentSymbols = storedSymbols.filter((symbol) => !listingsBySymbol.has(symbol));
+    if (absentSymbols.length > MAX_DELISTED_SHARE * storedSymbols.length) {
+      dependencies.logger.warn(
+        { market, storedCount: storedSymbols.length, absentCount: absentSymbols.length },
+        'Skipped the delistings of a truncated symbol list',
+      );
+    } else {
+      await deleteStocks(transaction, absentSymbols);
+    }
+    const changedSymbols = await upsertChangedRows(transaction.database, listings, rows);
+    await recomputeQuotes(transaction, changedSymbols);
+  });
+}

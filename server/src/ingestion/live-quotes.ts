@@ -1,0 +1,51 @@
+import type { CoreDependencies } from '../dependencies.js';
+import { HOUR_MS } from '../exchanges/local-time.js';
+import type { DelayedQuote } from '../providers/market-data-provider.js';
+import { indexBySymbol, listSymbols } from './collections.js';
+import type { MarketContext } from './market-context.js';
+import { runMarketTransactions } from './market-transaction.js';
+import { isPositive } from './normalize-bars.js';
+import type { LiveQuote } from './stock-history.js';
+import { updateStocks } from './update-stocks.js';
+
+/** A quote dated further ahead is invalid, and would block every refresh until its time. */
+const MAX_CLOCK_SKEW_MS = HOUR_MS;
+
+function reportsTrade({ price, volume, quotedAt }: DelayedQuote, now: Date): boolean {
+  const isInFuture = quotedAt.getTime() > now.getTime() + MAX_CLOCK_SKEW_MS;
+  return isPositive(price) && isPositive(Math.round(volume)) && !isInFuture;
+}
+
+function convertToRow(quote: DelayedQuote, { market, calendar }: MarketContext): LiveQuote {
+  return {
+    symbol: quote.symbol,
+    // Before the open, a provider's rows describe the previous session.
+    sessionDate: calendar.getLastOpenedSessionDate(market, quote.quotedAt),
+    quotedAt: quote.quotedAt,
+    price: quote.price,
+    open: isPositive(quote.open) ? quote.open : null,
+    high: isPositive(quote.high) ? quote.high : null,
+    low: isPositive(quote.low) ? quote.low : null,
+    volume: Math.round(quote.volume),
+  };
+}
+
+/**
+ * Stores delayed quotes of any markets. A quote without a positive price and volume, or one older
+ * than the stored quote, changes nothing.
+ */
+export async function storeLiveQuotes(
+  dependencies: CoreDependencies,
+  delayedQuotes: DelayedQuote[],
+): Promise<void> {
+  const now = dependencies.clock.now();
+  const validQuotes = delayedQuotes.filter((quote) => reportsTrade(quote, now));
+  const quotesBySymbol = indexBySymbol(validQuotes);
+  await runMarketTransactions(dependencies, validQuotes, (transaction, marketQuotes) =>
+    updateStocks(transaction, listSymbols(marketQuotes), ({ listing, liveQuote }) => {
+      const quote = quotesBySymbol.get(listing.symbol);
+      const isLatest = quote && (liveQuote === null || quote.quotedAt >= liveQuote.quotedAt);
+      return isLatest ? { liveQuote: convertToRow(quote, transaction) } : {};
+    }),
+  );
+}
