@@ -12,6 +12,12 @@ CREATE TABLE "market_holidays" (
 	CONSTRAINT "market_holidays_market_date_pk" PRIMARY KEY("market","date")
 );
 --> statement-breakpoint
+CREATE TABLE "exchange_sessions" (
+	"exchange" text PRIMARY KEY NOT NULL,
+	"latest_session_date" date NOT NULL,
+	"bar_count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "fx_rates" (
 	"currency" text PRIMARY KEY NOT NULL,
 	"units_per_usd" double precision NOT NULL
@@ -43,11 +49,6 @@ CREATE TABLE "live_quotes" (
 	"high" double precision,
 	"low" double precision,
 	"volume" bigint NOT NULL
-);
---> statement-breakpoint
-CREATE TABLE "market_sessions" (
-	"market" text PRIMARY KEY NOT NULL,
-	"latest_session_date" date NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "price_histories" (
@@ -160,8 +161,26 @@ CREATE TABLE "requested_symbols" (
 	"requested_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "risk_assessments" (
+	"symbol" text PRIMARY KEY NOT NULL,
+	"median_dollar_volume" double precision,
+	"flags" jsonb NOT NULL,
+	"has_price_spike" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "signal_statistics" (
+	"country" text NOT NULL,
+	"readings_key" text NOT NULL,
+	"sample_count" integer NOT NULL,
+	"gain_rate" double precision NOT NULL,
+	"baseline_gain_rate" double precision NOT NULL,
+	"median_return_pct" double precision NOT NULL,
+	CONSTRAINT "signal_statistics_country_readings_key_pk" PRIMARY KEY("country","readings_key")
+);
+--> statement-breakpoint
 ALTER TABLE "live_quotes" ADD CONSTRAINT "live_quotes_symbol_listings_symbol_fk" FOREIGN KEY ("symbol") REFERENCES "public"."listings"("symbol") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "price_histories" ADD CONSTRAINT "price_histories_symbol_listings_symbol_fk" FOREIGN KEY ("symbol") REFERENCES "public"."listings"("symbol") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "risk_assessments" ADD CONSTRAINT "risk_assessments_symbol_listings_symbol_fk" FOREIGN KEY ("symbol") REFERENCES "public"."listings"("symbol") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 CREATE INDEX "listings_market_index" ON "listings" USING btree ("market");--> statement-breakpoint
 CREATE INDEX "reddit_mentions_created_at_index" ON "reddit_mentions" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "news_items_feed_index" ON "news_items" USING btree ("is_in_main_feed","published_at","source");--> statement-breakpoint

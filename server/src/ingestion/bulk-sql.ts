@@ -25,7 +25,7 @@ export async function upsertChangedRows<Table extends PgTable & { symbol: PgColu
   database: NodePgDatabase,
   table: Table,
   rows: Table['$inferInsert'][],
-  ignoredKeys: (keyof Table['$inferInsert'])[] = [],
+  ignoredKeys: string[] = [],
 ): Promise<string[]> {
   const [firstRow] = rows;
   if (firstRow === undefined) {

@@ -2,6 +2,7 @@ import type { CoreDependencies } from '../dependencies.js';
 import { EXCHANGES } from '../exchanges/exchanges.js';
 import { storeHolidays } from '../exchanges/holiday-queries.js';
 import type { EndOfDayBar, MarketDataProvider } from '../providers/market-data-provider.js';
+import { vacuumQuotes } from '../quotes/maintenance.js';
 import { recomputeSignalStatistics } from '../signal-statistics/recompute.js';
 import { splitIntoBatches } from './collections.js';
 import { getHistoryRange, storeDailyBars } from './daily-bars.js';
@@ -92,6 +93,7 @@ export async function loadMarkets(
     await loadHistories(dependencies, provider, market);
     await storeEndOfDayBars(dependencies, market, bars);
   }
+  await vacuumQuotes(dependencies.database);
   await recomputeSignalStatistics(dependencies);
   await markInitialLoadComplete(dependencies.database);
 }

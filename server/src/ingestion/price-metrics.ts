@@ -78,7 +78,7 @@ export function computePriceMetrics(inputs: PriceInputs): PriceMetrics {
     hasUnverifiedGap,
     volume: currentBar.volume,
     avgVolume20: computeAverageVolume(bars, index),
-    relativeVolume: computeRelativeVolume(bars, index),
+    relativeVolume: isStale ? null : computeRelativeVolume(bars, index),
     ...dayRange,
     ...computeYearRange(inputs, hasFlatCloses(closes, index)),
     ...(hasUnverifiedGap ? NO_INDICATORS : createIndicatorLookup(closes)(index)),
