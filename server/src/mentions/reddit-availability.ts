@@ -1,7 +1,7 @@
 import { and, eq, gt, max } from 'drizzle-orm';
-import { DateTime } from 'luxon';
 
 import type { Database } from '../database/client.js';
+import { subtractDuration } from '../durations.js';
 import { feedCursors } from '../news/tables.js';
 
 /** Reddit's Data API rules ask that stored content be purged within this time. */
@@ -9,7 +9,7 @@ const REDDIT_RETENTION = { hours: 48 };
 
 /** Returns the time at or before which Reddit content has expired. */
 export function getRedditRetentionStart(now: Date): Date {
-  return DateTime.fromJSDate(now).minus(REDDIT_RETENTION).toJSDate();
+  return subtractDuration(now, REDDIT_RETENTION);
 }
 
 /**

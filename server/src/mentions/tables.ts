@@ -6,7 +6,6 @@ export const redditMentions = pgTable(
   {
     itemId: text().notNull(),
     symbol: text().notNull(),
-    subreddit: text().notNull(),
     createdAt: timestamp({ withTimezone: true }).notNull(),
   },
   (table) => [

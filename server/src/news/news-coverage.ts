@@ -1,12 +1,12 @@
 import { eq, max, sql } from 'drizzle-orm';
-import { Duration } from 'luxon';
 
 import type { Database } from '../database/client.js';
+import { subtractDuration } from '../durations.js';
 import { loadFeedCursors } from './feed-cursors.js';
 import { newsItems } from './tables.js';
 
 /** The market feed is polled every 15 minutes, so this allows a few failed polls. */
-const MAX_FEED_LAG_MS = Duration.fromObject({ hours: 2 }).toMillis();
+const MAX_FEED_LAG = { hours: 2 };
 
 /** Returns the time of each symbol's latest article. Reddit posts are not articles. */
 export async function loadLatestArticleTimes(database: Database): Promise<Map<string, Date>> {
@@ -27,7 +27,7 @@ export async function loadLatestArticleTimes(database: Database): Promise<Map<st
  */
 export async function loadNewsCoverageStart(database: Database, now: Date): Promise<Date | null> {
   const [cursor] = await loadFeedCursors(database, 'marketNews');
-  if (cursor === undefined || now.getTime() - cursor.fetchedAt.getTime() > MAX_FEED_LAG_MS) {
+  if (cursor === undefined || cursor.fetchedAt < subtractDuration(now, MAX_FEED_LAG)) {
     return null;
   }
   return cursor.coveredSince;

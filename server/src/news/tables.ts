@@ -15,17 +15,20 @@ export const newsItems = pgTable(
     publisher: text().notNull(),
     symbols: text().array().notNull(),
     publishedAt: timestamp({ withTimezone: true }).notNull(),
-    /** Equal for the syndicated copies of an article and for the crossposts of a post. */
-    deduplicationKey: text().notNull().unique('news_items_deduplication_key_unique'),
+    /** The title without case, spaces and punctuation, which copies of an item share. */
+    titleKey: text().notNull(),
     /** False when the item is listed only under its symbols, because they are all large stocks. */
     isInMainFeed: boolean().notNull(),
     isSample: boolean().notNull(),
   },
   (table) => [
     index('news_items_feed_index').on(table.isInMainFeed, table.publishedAt, table.source),
+    index('news_items_title_key_index').on(table.titleKey),
     index('news_items_symbols_index').using('gin', table.symbols),
   ],
 );
+
+export type NewsItemRow = typeof newsItems.$inferSelect;
 
 /** The interval that each feed has been read for without a gap. */
 export const feedCursors = pgTable(
