@@ -80,7 +80,6 @@ CREATE TABLE "mention_counts" (
 CREATE TABLE "reddit_mentions" (
 	"item_id" text NOT NULL,
 	"symbol" text NOT NULL,
-	"subreddit" text NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "reddit_mentions_item_id_symbol_pk" PRIMARY KEY("item_id","symbol")
 );
@@ -101,10 +100,9 @@ CREATE TABLE "news_items" (
 	"publisher" text NOT NULL,
 	"symbols" text[] NOT NULL,
 	"published_at" timestamp with time zone NOT NULL,
-	"deduplication_key" text NOT NULL,
+	"title_key" text NOT NULL,
 	"is_in_main_feed" boolean NOT NULL,
-	"is_sample" boolean NOT NULL,
-	CONSTRAINT "news_items_deduplication_key_unique" UNIQUE("deduplication_key")
+	"is_sample" boolean NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "quotes" (
@@ -184,6 +182,7 @@ ALTER TABLE "risk_assessments" ADD CONSTRAINT "risk_assessments_symbol_listings_
 CREATE INDEX "listings_market_index" ON "listings" USING btree ("market");--> statement-breakpoint
 CREATE INDEX "reddit_mentions_created_at_index" ON "reddit_mentions" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "news_items_feed_index" ON "news_items" USING btree ("is_in_main_feed","published_at","source");--> statement-breakpoint
+CREATE INDEX "news_items_title_key_index" ON "news_items" USING btree ("title_key");--> statement-breakpoint
 CREATE INDEX "news_items_symbols_index" ON "news_items" USING gin ("symbols");--> statement-breakpoint
 CREATE INDEX "quotes_symbol_key_index" ON "quotes" USING btree ("symbol_key" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "quotes_name_words_index" ON "quotes" USING gin ("name_words");

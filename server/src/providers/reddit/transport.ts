@@ -24,7 +24,7 @@ const ERROR_KIND_BY_STATUS: Partial<Record<number, ProviderErrorKind>> = {
 export async function sendRequest(
   config: RedditConfig,
   path: string,
-  options: Options & { headers: { authorization: string } },
+  options: Omit<Options, 'headers'> & { headers: { authorization: string } },
 ): Promise<RedditResponse> {
   const signal = AbortSignal.timeout(config.REDDIT_TIMEOUT_MS);
   try {
