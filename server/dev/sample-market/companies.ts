@@ -13,6 +13,7 @@ const MINOR_CURRENCIES_BY_MARKET: Record<string, string> = { LSE: 'GBX', JSE: 'Z
 /** Market cap grows with this power of the price: a cheaper stock has more shares. */
 const CAP_PRICE_EXPONENT = 0.6;
 const REVERSE_SPLIT_PROBABILITY = 0.08;
+const CYCLICAL_PROBABILITY = 0.4;
 
 interface TradingParameters {
   /** The price that the stock moves around, in the listing currency. */
@@ -35,6 +36,8 @@ export interface SampleCompany extends TradingParameters {
   hasShareCount: boolean;
   hasIntradayBars: boolean;
   splitSchedule: SplitSchedule | null;
+  /** The stock's phase in a multi-year price cycle, or null when it has no such cycle. */
+  cycleOffset: number | null;
 }
 
 function drawListing(
@@ -86,6 +89,7 @@ function drawCompany(index: number, isSymbolUsed: (symbol: string) => boolean): 
   const missingDataProbability = isOtcExchange(exchange.code) ? 0.12 : 0.01;
   const hasSplits =
     exchange.market === 'US' && isLiquid && random.drawBoolean(REVERSE_SPLIT_PROBABILITY);
+  const isCyclical = !hasSplits && random.drawBoolean(CYCLICAL_PROBABILITY);
   return {
     index,
     listing,
@@ -94,6 +98,7 @@ function drawCompany(index: number, isSymbolUsed: (symbol: string) => boolean): 
     hasShareCount: !random.drawBoolean(missingDataProbability),
     hasIntradayBars: isLiquid,
     splitSchedule: hasSplits ? drawSplitSchedule(random) : null,
+    cycleOffset: isCyclical ? random.drawInteger(0, 999) : null,
     ...parameters,
   };
 }

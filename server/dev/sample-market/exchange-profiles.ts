@@ -16,10 +16,10 @@ export interface ExchangeProfile {
 }
 
 const LISTED_PROFILE: ExchangeProfile = {
-  priceUsd: 2.2,
+  priceUsd: 1.8,
   priceSpread: 0.8,
   marketCapUsd: 90e6,
-  turnover: 0.008,
+  turnover: 0.01,
   volatility: 0.04,
   illiquidShare: 0,
 };

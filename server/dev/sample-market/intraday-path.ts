@@ -7,7 +7,7 @@ import { getDilutionFactor } from './split-schedule.js';
 
 /** From this multiple of the base volume, a session has news and heavy pre-market trading. */
 const NEWS_VOLUME_FACTOR = 6;
-const OPENING_VOLUME_SHARES = { ordinary: 0.06, news: 0.45 };
+const OPENING_VOLUME_SHARES = { ordinary: 0.08, news: 0.45 };
 
 /** The values at each minute boundary of a session: index 0 is the open. */
 export interface IntradayPath {
@@ -26,7 +26,7 @@ function extendPrices(
   const offsets: number[] = [];
   let lastOffset = 0;
   while (prices.length + offsets.length <= endIndex) {
-    lastOffset += 0.025 * (high - low) * random.drawNormal();
+    lastOffset += 0.035 * (high - low) * random.drawNormal();
     offsets.push(lastOffset);
   }
   const drift = (endPrice - startPrice - lastOffset) / offsets.length;

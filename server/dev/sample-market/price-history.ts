@@ -1,6 +1,7 @@
 import type { PriceBar } from '../../src/providers/market-data-provider.js';
 import type { SampleCompany } from './companies.js';
 import { getItem } from './get-item.js';
+import { getTrendLevel } from './price-trend.js';
 import { RANDOM_STREAMS, SeededRandom } from './random.js';
 import { drawSessionMoves } from './session-moves.js';
 import { getDilutionFactor } from './split-schedule.js';
@@ -11,9 +12,6 @@ import { getDilutionFactor } from './split-schedule.js';
  */
 const BLOCK_SESSION_COUNT = 60;
 
-/** The effect of a trend shock on the following blocks: it builds up, then decays to nothing. */
-const TREND_WEIGHTS = [5, 8, 9, 9, 8, 7, 6, 5, 4, 3, 2, 1];
-
 const MIN_PRICE = 0.0001;
 
 /** Rounds to a tick: 0.0001 below 1, 0.01 below 1,000, and 1 from there. */
@@ -22,14 +20,6 @@ export function roundPrice(price: number): number {
     return Math.max(MIN_PRICE, Math.round(price * 10_000) / 10_000);
   }
   return price < 1000 ? Math.round(price * 100) / 100 : Math.round(price);
-}
-
-/** Returns the log distance from the base price before a block, in units of volatility. */
-function getTrendLevel(company: SampleCompany, blockIndex: number): number {
-  return TREND_WEIGHTS.reduce((level, weight, age) => {
-    const random = new SeededRandom(RANDOM_STREAMS.trend, company.index, blockIndex - age);
-    return level + weight * random.drawNormal();
-  }, 0);
 }
 
 /** Most wicks are short and a few are long. */

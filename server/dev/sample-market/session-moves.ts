@@ -12,7 +12,7 @@ export interface SessionMove {
   volumeFactor: number;
 }
 
-const NEWS_EVENT_COUNT = 3;
+const NEWS_EVENT_COUNT = 2;
 const NEWS_EFFECT_SESSION_COUNT = 6;
 const ACTIVITY_PERSISTENCE = 0.8;
 
@@ -37,7 +37,7 @@ function drawOrdinaryMoves(random: SeededRandom, sessionCount: number): SessionM
 /** A gap on heavy volume. The next sessions reverse most of a rise, but none of a fall. */
 function addNewsEvent(random: SeededRandom, moves: SessionMove[]): void {
   const startIndex = random.drawInteger(0, moves.length - 1);
-  const magnitude = 2.4 * random.drawFactor(0.7);
+  const magnitude = 2.8 * random.drawFactor(0.75);
   const isRise = random.drawBoolean(0.55);
   const eventReturn = isRise ? magnitude : -0.8 * magnitude;
   const gapShare = random.drawNumber(0.4, 0.9);
@@ -58,10 +58,11 @@ function addNewsEvent(random: SeededRandom, moves: SessionMove[]): void {
 /** One to three weeks in one direction, which lead to RSI extremes and 52-week highs and lows. */
 function addMomentumRun(random: SeededRandom, moves: SessionMove[]): void {
   const startIndex = random.drawInteger(0, moves.length - 1);
-  const dailyReturn = random.drawItem([-1, 1]) * random.drawNumber(0.5, 1);
+  const dailyReturn = random.drawItem([-1, 1, 1]) * random.drawNumber(0.5, 1.1);
   for (const move of moves.slice(startIndex, startIndex + random.drawInteger(6, 15))) {
-    move.gapReturn += 0.5 * dailyReturn;
-    move.sessionReturn += 0.5 * dailyReturn;
+    move.gapReturn += 0.65 * dailyReturn;
+    move.sessionReturn += 0.35 * dailyReturn;
+    move.wickScale *= 0.6;
     move.volumeFactor *= 1.5;
   }
 }
