@@ -33,6 +33,10 @@ export class MarketSnapshot {
     );
   }
 
+  isInSession(): boolean {
+    return this.lastOpenedSession.date > this.lastClosedSession.date;
+  }
+
   listDailyBars(company: SampleCompany, range: DateRange): DailyBar[] {
     const readBar = createBarReader(company);
     return this.listSessions(range, this.lastClosedSession)

@@ -132,6 +132,14 @@ export class SampleMarketProvider implements MarketDataProvider {
     return getFundamentals(company, this.getSnapshot(company.market).lastClosedSession.index);
   }
 
+  getSnapshot(market: string): MarketSnapshot {
+    const now = this.clock.now();
+    return this.getCachedSnapshot(
+      `${market} ${now.getTime()}`,
+      () => new MarketSnapshot(this.calendar, market, now),
+    );
+  }
+
   private fetchCompany(symbol: string): Promise<SampleCompany> {
     const company = this.companies.get(symbol);
     return company
@@ -141,13 +149,5 @@ export class SampleMarketProvider implements MarketDataProvider {
 
   private listCompanies(market: string): SampleCompany[] {
     return [...this.companies.values()].filter((company) => company.market === market);
-  }
-
-  private getSnapshot(market: string): MarketSnapshot {
-    const now = this.clock.now();
-    return this.getCachedSnapshot(
-      `${market} ${now.getTime()}`,
-      () => new MarketSnapshot(this.calendar, market, now),
-    );
   }
 }

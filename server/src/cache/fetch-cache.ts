@@ -22,10 +22,20 @@ export function createFetchCache<Value extends object>({
     ttl: ttlMs,
     ttlResolution: 0,
     perf: { now: () => clock.now().getTime() },
-    allowStaleOnFetchRejection: true,
+    noDeleteOnFetchRejection: true,
     // Otherwise the eviction of a pending entry would reject the requests that wait for it.
     ignoreFetchAbort: true,
     fetchMethod: (_key, _staleValue, { context: fetchValue }) => fetchValue(),
   });
-  return (key, fetchValue) => cache.forceFetch(key, { context: fetchValue });
+  return async (key, fetchValue) => {
+    try {
+      return await cache.forceFetch(key, { context: fetchValue });
+    } catch (error) {
+      const expiredValue = cache.peek(key, { allowStale: true });
+      if (!expiredValue) {
+        throw error;
+      }
+      return expiredValue;
+    }
+  };
 }
