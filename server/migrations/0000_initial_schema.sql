@@ -71,6 +71,15 @@ CREATE TABLE "symbol_renames" (
 	"date" date NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "job_states" (
+	"name" text PRIMARY KEY NOT NULL,
+	"last_run_at" timestamp with time zone NOT NULL,
+	"last_success_at" timestamp with time zone,
+	"failure_count" integer NOT NULL,
+	"last_error" text,
+	"retry_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "mention_counts" (
 	"symbol" text PRIMARY KEY NOT NULL,
 	"mentions" integer NOT NULL,

@@ -19,14 +19,14 @@ describe('calculateAvailableCalls', () => {
   });
 
   it('withholds every reserve from the backfill', () => {
-    expect(calculateAvailableCalls('backfill', {}, DAILY_LIMIT, FRIDAY_NOON)).toBe(24_000);
+    expect(calculateAvailableCalls('backfill', {}, DAILY_LIMIT, FRIDAY_NOON)).toBe(23_000);
   });
 
   it.each([
     ['on a Saturday', '2026-07-11T12:00:00Z'],
     ['after the last sweep', '2026-07-10T22:00:00Z'],
   ])("releases the US session's reserve %s", (_description, time) => {
-    expect(calculateAvailableCalls('backfill', {}, DAILY_LIMIT, new Date(time))).toBe(77_000);
+    expect(calculateAvailableCalls('backfill', {}, DAILY_LIMIT, new Date(time))).toBe(76_000);
   });
 
   it.each([

@@ -7,7 +7,7 @@ export type CallPurpose = (typeof PURPOSES)[number];
 
 const RESERVED_CALLS: Record<CallPurpose, number> = {
   usSession: 53_000,
-  scheduled: 17_000,
+  scheduled: 18_000,
   requestedQuotes: 2_000,
   apiLookups: 4_000,
   backfill: 0,

@@ -33,6 +33,7 @@ function getPublicationDelayMs(stock: FakeStock): number {
 /** The invented data behind the fake EODHD server, as of the time of `clock`. */
 export class FakeMarket {
   readonly stocksBySymbol = new Map<string, FakeStock>();
+  readonly delistedCodes: string[] = [];
   readonly splits: Split[] = [];
   readonly renames: SymbolRename[] = [];
   firstSessionDate = '2026-07-06';

@@ -42,7 +42,10 @@ function buildQuoteRow(market: FakeMarket, symbol: string) {
   return { code: symbol, timestamp, ...buildFlatPrices(trade.price), volume: stock?.volume ?? 0 };
 }
 
-function getSymbolList(market: FakeMarket, { subject }: FakeRequest) {
+function getSymbolList(market: FakeMarket, { subject, query }: FakeRequest) {
+  if (query.delisted === '1') {
+    return { body: market.delistedCodes.map((Code) => ({ Code })), callCount: 1 };
+  }
   const body = market.getStocks(subject).map(({ code, venue }) => ({
     Code: code,
     Name: `${code} Holdings`,

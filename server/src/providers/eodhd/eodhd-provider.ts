@@ -2,29 +2,28 @@ import type { CallPurpose } from '../../call-budget/allocation.js';
 import { createCallBudget } from '../../call-budget/call-budget.js';
 import type { Clock } from '../../clock.js';
 import type { CoreDependencies } from '../../dependencies.js';
-import type { MarketDataProvider, NewsProvider } from '../market-data-provider.js';
+import type { MarketFeed } from '../market-feed.js';
 import { fetchDailyBars, fetchEndOfDayBars, fetchIntradayBars } from './bars.js';
 import { EodhdClient } from './client.js';
 import type { EodhdConfig } from './config.js';
 import { fetchSplits, fetchSymbolRenames } from './corporate-actions.js';
 import { fetchFundamentals } from './fundamentals.js';
 import { fetchHolidays } from './holidays.js';
-import { fetchListings } from './listings.js';
+import { fetchDelistedSymbols, fetchListings } from './listings.js';
 import { fetchNews } from './news.js';
 import { fetchCompanyProfiles } from './profiles.js';
 import { fetchFxRates, fetchQuotes, fetchUsListedQuotes } from './quotes.js';
 import type { EodhdTransport } from './transport.js';
 
-export type EodhdProvider = MarketDataProvider & NewsProvider;
-
 export function createEodhdProvider(
   client: EodhdClient,
   config: EodhdConfig,
   clock: Clock,
-): EodhdProvider {
+): MarketFeed {
   return {
     isSample: false,
     fetchListings: (market) => fetchListings(client, market),
+    fetchDelistedSymbols: (market) => fetchDelistedSymbols(client, market),
     fetchCompanyProfiles: (market) =>
       fetchCompanyProfiles(client, market, config.EODHD_SCREENER_PAGE_SIZE),
     fetchDailyBars: (symbol, range) => fetchDailyBars(client, symbol, range),
@@ -48,7 +47,7 @@ export function createBudgetedProvider(
   config: EodhdConfig,
   transport: EodhdTransport,
   purpose: CallPurpose,
-): EodhdProvider {
+): MarketFeed {
   const budget = createCallBudget(dependencies, purpose, config.EODHD_DAILY_CALL_LIMIT);
   const client = new EodhdClient(transport, budget, (report) => {
     dependencies.logger.warn(report, 'Skipped invalid EODHD rows');

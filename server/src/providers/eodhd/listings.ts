@@ -5,6 +5,7 @@ import type { Listing } from '../market-data-provider.js';
 import type { EodhdClient } from './client.js';
 import { codeSchema, optionalTextSchema } from './fields.js';
 
+const ROUTE = 'exchange-symbol-list';
 const MUTUAL_FUND_VENUE = 'NMFQS';
 
 /** Any other US venue, including the provider's "unknown", becomes `OTC`. */
@@ -52,7 +53,7 @@ function normalizeCurrency(currency: string | null, market: string): string {
 
 export async function fetchListings(client: EodhdClient, market: string): Promise<Listing[]> {
   const rows = await client.fetchRows(
-    { route: 'exchange-symbol-list', subject: market, callCount: 1 },
+    { route: ROUTE, subject: market, callCount: 1 },
     listingRowSchema,
   );
   return rows
@@ -64,4 +65,12 @@ export async function fetchListings(client: EodhdClient, market: string): Promis
       name: row.Name ?? row.Code,
       currency: normalizeCurrency(row.Currency, market),
     }));
+}
+
+export async function fetchDelistedSymbols(client: EodhdClient, market: string): Promise<string[]> {
+  const rows = await client.fetchRows(
+    { route: ROUTE, subject: market, query: { delisted: 1 }, callCount: 1 },
+    listingRowSchema,
+  );
+  return rows.map((row) => `${row.Code}.${market}`);
 }
