@@ -1,14 +1,15 @@
-import express from 'express';
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
 
 import { createDevApp } from './dev-app.js';
+import { createFaultSwitches } from './faults.js';
 
 /** Ends a request that the server holds open. */
 const CLIENT_TIMEOUT_MS = 200;
 
 async function createClient(faults = {}) {
-  const client = supertest(createDevApp(express().use((_request, response) => response.json({}))));
+  const app = createDevApp(createFaultSwitches(), [(_request, response) => response.json({})]);
+  const client = supertest(app);
   await client.put('/dev/faults').send(faults).expect(200);
   return client;
 }

@@ -4,15 +4,15 @@ import type { Express } from 'express';
 
 import { createApp } from '../src/app.js';
 import { ConfigError } from '../src/config.js';
-import { createFundamentalsLookup } from '../src/consensus/fundamentals-lookup.js';
 import type { CoreDependencies } from '../src/dependencies.js';
 import { startServer, type RunningServer } from '../src/http/server.js';
-import { createLogger } from '../src/logger.js';
 import { waitForShutdownSignal } from '../src/shutdown.js';
 import type { DevConfig } from './config.js';
 import { createDevApp } from './dev-app.js';
+import { createDevDependencies } from './dev-dependencies.js';
+import { createFaultSwitches } from './faults.js';
 import { createMarketSource, type MarketSource } from './market-source.js';
-import { openDatabase } from './open-database.js';
+import { createSamplePagesRouter } from './news/sample-pages.js';
 import { listServerUrls } from './server-addresses.js';
 
 const REFRESH_INTERVAL_MS = 60_000;
@@ -43,19 +43,16 @@ async function refreshPeriodically(
 
 /** Serves the production app on sample or replayed data until SIGINT or SIGTERM. */
 export async function runDevServer(config: DevConfig): Promise<void> {
-  const logger = createLogger(config.LOG_LEVEL);
   const source = await createMarketSource(config);
-  const { provider, clock } = source;
+  const switches = createFaultSwitches();
+  const dependencies = await createDevDependencies(config, source, switches);
   let isLoaded = false;
-  const dependencies = {
-    database: await openDatabase(config.DATABASE_URL, source.fingerprint, logger),
-    clock,
-    logger,
-    marketDataProvider: provider,
-    lookUpFundamentals: createFundamentalsLookup(provider, clock),
-    isInitialLoadComplete: () => Promise.resolve(isLoaded),
-  };
-  const server = await listenOnPort(createDevApp(createApp(dependencies, config)), config.PORT);
+  const isInitialLoadComplete = (): Promise<boolean> => Promise.resolve(isLoaded);
+  const app = createDevApp(switches, [
+    createSamplePagesRouter(dependencies.database),
+    createApp({ ...dependencies, isInitialLoadComplete }, config),
+  ]);
+  const server = await listenOnPort(app, config.PORT);
   console.log(`API: listening on ${listServerUrls(server.port).join(' and ')}`);
 
   async function loadAndRefresh(): Promise<never> {

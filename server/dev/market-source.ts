@@ -7,6 +7,7 @@ import { loadMarkets } from '../src/ingestion/load-markets.js';
 import type { MarketDataProvider } from '../src/providers/market-data-provider.js';
 import type { DevConfig } from './config.js';
 import { getDirectoryFingerprint } from './directory-fingerprint.js';
+import { refreshSampleNews } from './news/refresh-sample-news.js';
 import { loadReplayMarket } from './replay/replay-market.js';
 import { SampleMarketProvider } from './sample-market/sample-market-provider.js';
 import { createSampleRefresher } from './sample-market/sample-refresher.js';
@@ -26,12 +27,16 @@ export interface MarketSource {
 
 async function createSampleSource(symbolCount: number): Promise<MarketSource> {
   const provider = new SampleMarketProvider(systemClock, symbolCount);
+  const refreshMarket = createSampleRefresher(provider);
   return {
     description: `a sample market of ${symbolCount.toLocaleString('en-US')} invented stocks`,
     fingerprint: `sample ${symbolCount} ${await getDirectoryFingerprint(SAMPLE_SOURCE_DIRECTORY)}`,
     provider,
     clock: systemClock,
-    refreshDatabase: createSampleRefresher(provider),
+    refreshDatabase: async (dependencies) => {
+      await refreshMarket(dependencies);
+      await refreshSampleNews(dependencies);
+    },
   };
 }
 

@@ -1,3 +1,4 @@
+import { getMarketCode } from '../exchanges/exchanges.js';
 import { MINUTE_MS } from '../exchanges/local-time.js';
 import { getMarketDate } from '../exchanges/trading-calendar.js';
 import type { IntradayBar, IntradayInterval } from '../providers/market-data-provider.js';
@@ -43,7 +44,8 @@ export function buildIntradaySeries(
   quote: QuoteRow,
   { interval, sessionCount }: IntradayRange,
 ): CandleSeries | null {
-  const getSessionDate = (bar: IntradayBar): string => getMarketDate(quote.market, bar.startTime);
+  const market = getMarketCode(quote.symbol);
+  const getSessionDate = (bar: IntradayBar): string => getMarketDate(market, bar.startTime);
   const earlierBars = providerBars.filter(({ startTime }) => startTime < quote.quotedAt);
   const [firstDate] = [...new Set(earlierBars.map(getSessionDate))].slice(-sessionCount);
   const lastBar = earlierBars.at(-1);

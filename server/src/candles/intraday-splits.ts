@@ -1,3 +1,4 @@
+import { getMarketCode } from '../exchanges/exchanges.js';
 import { getMarketDate } from '../exchanges/trading-calendar.js';
 import { getPriceRatio } from '../ingestion/split-records.js';
 import { rescaleBar } from '../ingestion/split-repair.js';
@@ -14,12 +15,12 @@ function getLogDistance(price: number, otherPrice: number): number {
  */
 export function adjustIntradayBars(
   bars: IntradayBar[],
-  { market, splits }: QuoteRow,
+  { symbol, splits }: QuoteRow,
   dailyBars: DailyBar[],
 ): IntradayBar[] {
   const dailyCloses = new Map(dailyBars.map(({ date, close }) => [date, close]));
   return bars.map((bar) => {
-    const sessionDate = getMarketDate(market, bar.startTime);
+    const sessionDate = getMarketDate(getMarketCode(symbol), bar.startTime);
     const priceRatio = splits
       .filter(({ date }) => date > sessionDate)
       .reduce((ratio, split) => ratio * getPriceRatio(split), 1);
