@@ -1,21 +1,18 @@
-import { setTimeout } from 'node:timers/promises';
-
 import type { Express } from 'express';
 
 import { createApp } from '../src/app.js';
 import { ConfigError } from '../src/config.js';
-import type { CoreDependencies } from '../src/dependencies.js';
 import { startServer, type RunningServer } from '../src/http/server.js';
 import { waitForShutdownSignal } from '../src/shutdown.js';
 import type { DevConfig } from './config.js';
 import { createDevApp } from './dev-app.js';
 import { createDevDependencies } from './dev-dependencies.js';
 import { createFaultSwitches } from './faults.js';
-import { createMarketSource, type MarketSource } from './market-source.js';
+import { createMarketSource } from './market-source.js';
 import { createSamplePagesRouter } from './news/sample-pages.js';
+import { runRefreshLoop } from './refresh-loop.js';
 import { listServerUrls } from './server-addresses.js';
 
-const REFRESH_INTERVAL_MS = 60_000;
 /** Short, because the timeout switch holds requests open indefinitely. */
 const DRAIN_TIMEOUT_MS = 2000;
 
@@ -27,42 +24,24 @@ async function listenOnPort(app: Express, port: number): Promise<RunningServer> 
   }
 }
 
-async function refreshPeriodically(
-  source: MarketSource,
-  dependencies: CoreDependencies,
-): Promise<never> {
-  for (;;) {
-    await setTimeout(REFRESH_INTERVAL_MS);
-    try {
-      await source.refreshDatabase(dependencies);
-    } catch (error) {
-      dependencies.logger.error({ err: error }, 'Market refresh failed');
-    }
-  }
-}
-
 /** Serves the production app on sample or replayed data until SIGINT or SIGTERM. */
 export async function runDevServer(config: DevConfig): Promise<void> {
   const source = await createMarketSource(config);
   const switches = createFaultSwitches();
   const dependencies = await createDevDependencies(config, source, switches);
-  let isLoaded = false;
-  const isInitialLoadComplete = (): Promise<boolean> => Promise.resolve(isLoaded);
+  let isReady = false;
   const app = createDevApp(switches, [
     createSamplePagesRouter(dependencies.database),
-    createApp({ ...dependencies, isInitialLoadComplete }, config),
+    createApp({ ...dependencies, isInitialLoadComplete: () => Promise.resolve(isReady) }, config),
   ]);
   const server = await listenOnPort(app, config.PORT);
   console.log(`API: listening on ${listServerUrls(server.port).join(' and ')}`);
+  console.log(`API: loading ${source.description}`);
 
-  async function loadAndRefresh(): Promise<never> {
-    console.log(`API: loading ${source.description}`);
-    await source.refreshDatabase(dependencies);
-    isLoaded = true;
+  const refreshLoop = runRefreshLoop(source, dependencies, () => {
+    isReady = true;
     console.log(`API: ready after ${process.uptime().toFixed(1)} s`);
-    return refreshPeriodically(source, dependencies);
-  }
-
-  await Promise.race([waitForShutdownSignal(), loadAndRefresh()]);
+  });
+  await Promise.race([waitForShutdownSignal(), refreshLoop]);
   await server.close();
 }
