@@ -68,7 +68,7 @@ describe('the fault switches', () => {
 
     const { body } = await client.get('/dev/faults');
 
-    expect(body).toEqual({ delayMs: 5, failure: 'none', pathPrefix: '/' });
+    expect(body).toEqual({ delayMs: 5, failure: 'none', pathPrefix: '/', vision: 'none' });
   });
 
   it('reject an unknown switch', async () => {
