@@ -4,7 +4,6 @@ import { join } from 'node:path';
 import type { z } from 'zod';
 
 import { encodeBars } from '../../src/ingestion/bar-encoding.js';
-import { appendToGroup } from '../../src/ingestion/collections.js';
 import type {
   CompanyProfile,
   DailyBar,
@@ -20,19 +19,17 @@ import {
   getSymbol,
   listingRecordSchema,
   splitRecordSchema,
+  type ListingRecord,
 } from './replay-records.js';
 
 export interface ReplayStock extends Listing, CompanyProfile {
   market: string;
-  /** Encoded, which takes a quarter of the memory of objects. */
   encodedBars: Buffer;
 }
 
 export interface ReplayData {
   /** The listings that have bars. */
   stocks: ReplayStock[];
-  /** The dates that have a bar, in order, by market. */
-  sessionDates: Map<string, string[]>;
   splits: Split[];
   fxRates: FxRate[];
 }
@@ -53,48 +50,52 @@ async function readOptionalRecords<CsvRecord>(
   return existsSync(path) ? readRecords(path, recordSchema) : [];
 }
 
-async function readStocks(directory: string): Promise<Pick<ReplayData, 'stocks' | 'sessionDates'>> {
-  const listingRecords = await readRecords(join(directory, 'listings.csv'), listingRecordSchema);
-  const barsBySymbol = new Map<string, DailyBar[]>();
-  await readCsvFile(join(directory, 'bars.csv.gz'), barRecordSchema, (record) => {
-    const { date, open, high, low, close, volume } = record;
-    appendToGroup(barsBySymbol, getSymbol(record), { date, open, high, low, close, volume });
-  });
-
-  const stocks: ReplayStock[] = [];
-  const datesByMarket = new Map<string, Set<string>>();
-  for (const record of listingRecords) {
-    const { ticker, exchange, name, sector, industry, market_cap: marketCap } = record;
+/** Encodes each run of one symbol's rows as it ends, so that few bars exist as objects at once. */
+async function readEncodedBars(path: string): Promise<Map<string, Buffer>> {
+  const barsBySymbol = new Map<string, Buffer>();
+  let run: { symbol: string; bars: DailyBar[] } = { symbol: '', bars: [] };
+  const storeRun = (): void => {
+    const earlierBars = barsBySymbol.get(run.symbol) ?? Buffer.alloc(0);
+    barsBySymbol.set(run.symbol, Buffer.concat([earlierBars, encodeBars(run.bars)]));
+  };
+  await readCsvFile(path, barRecordSchema, (record) => {
     const symbol = getSymbol(record);
-    const bars = barsBySymbol.get(symbol);
-    if (bars) {
-      const { code, market } = exchange;
-      const listing = { symbol, ticker, exchange: code, name, currency: getCurrency(record) };
-      stocks.push({
-        ...listing,
-        market,
-        sector,
-        industry,
-        marketCap,
-        encodedBars: encodeBars(bars),
-      });
-      const dates = datesByMarket.get(market) ?? new Set();
-      bars.forEach(({ date }) => dates.add(date));
-      datesByMarket.set(market, dates);
+    if (symbol !== run.symbol) {
+      storeRun();
+      run = { symbol, bars: [] };
     }
-  }
-  const sessionDates = new Map(
-    [...datesByMarket].map(([market, dates]) => [market, [...dates].sort()]),
-  );
-  return { stocks, sessionDates };
+    run.bars.push(record);
+  });
+  storeRun();
+  return barsBySymbol;
+}
+
+function buildStock(record: ListingRecord, encodedBars: Buffer): ReplayStock {
+  return {
+    symbol: getSymbol(record),
+    ticker: record.ticker,
+    market: record.exchange.market,
+    exchange: record.exchange.code,
+    name: record.name,
+    currency: getCurrency(record),
+    sector: record.sector,
+    industry: record.industry,
+    marketCap: record.market_cap,
+    encodedBars,
+  };
 }
 
 /** Reads `listings.csv` and `bars.csv.gz`, and `splits.csv` and `fx.csv` where they exist. */
 export async function readReplayFiles(directory: string): Promise<ReplayData> {
+  const listingRecords = await readRecords(join(directory, 'listings.csv'), listingRecordSchema);
   const splitRecords = await readOptionalRecords(join(directory, 'splits.csv'), splitRecordSchema);
   const fxRecords = await readOptionalRecords(join(directory, 'fx.csv'), fxRecordSchema);
+  const barsBySymbol = await readEncodedBars(join(directory, 'bars.csv.gz'));
   return {
-    ...(await readStocks(directory)),
+    stocks: listingRecords.flatMap((record) => {
+      const encodedBars = barsBySymbol.get(getSymbol(record));
+      return encodedBars ? buildStock(record, encodedBars) : [];
+    }),
     splits: splitRecords.map((record) => ({
       symbol: getSymbol(record),
       date: record.date,

@@ -19,14 +19,15 @@ export async function loadReplayMarket(directory: string): Promise<ReplayMarket>
   if (data.stocks.length === 0) {
     throw new ReplayFileError(`No listing in the replay directory ${directory} has a bar`);
   }
+  const provider = new ReplayProvider(data);
   const calendar = new TradingCalendar();
-  const lastCloseTimes = [...data.sessionDates].flatMap(([market, dates]) =>
+  const lastCloseTimes = [...provider.sessionDates].flatMap(([market, dates]) =>
     dates.slice(-1).map((date) => calendar.getCloseTime(market, date).getTime()),
   );
   const now = new Date(Math.max(...lastCloseTimes) + HOUR_MS);
   return {
-    provider: new ReplayProvider(data),
-    markets: [...data.sessionDates.keys()],
+    provider,
+    markets: [...provider.sessionDates.keys()],
     clock: { now: () => now },
   };
 }

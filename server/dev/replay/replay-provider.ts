@@ -1,7 +1,7 @@
 import { addDays } from '../../src/exchanges/local-time.js';
 import { TradingCalendar } from '../../src/exchanges/trading-calendar.js';
 import { decodeBars } from '../../src/ingestion/bar-encoding.js';
-import { indexBySymbol } from '../../src/ingestion/collections.js';
+import { groupBy, indexBySymbol } from '../../src/ingestion/collections.js';
 import type {
   CompanyProfile,
   DailyBar,
@@ -23,13 +23,26 @@ function selectWithinRange<Item extends { date: string }>(items: Item[], range: 
   return items.filter(({ date }) => date >= range.from && date <= range.to);
 }
 
+function listBarDates(stocks: ReplayStock[]): string[] {
+  const dates = new Set<string>();
+  for (const { encodedBars } of stocks) {
+    decodeBars(encodedBars).forEach(({ date }) => dates.add(date));
+  }
+  return [...dates].sort();
+}
+
 /** Serves a recorded market after its last close. A recording has daily data only. */
 export class ReplayProvider implements MarketDataProvider {
   readonly isSample = false;
+  /** The dates that have a bar, in order, by market. */
+  readonly sessionDates = new Map<string, string[]>();
   private readonly stocksBySymbol: Map<string, ReplayStock>;
 
   constructor(private readonly data: ReplayData) {
     this.stocksBySymbol = indexBySymbol(data.stocks);
+    for (const [market, stocks] of groupBy(data.stocks, (stock) => stock.market)) {
+      this.sessionDates.set(market, listBarDates(stocks));
+    }
   }
 
   fetchListings(market: string): Promise<Listing[]> {
@@ -46,7 +59,7 @@ export class ReplayProvider implements MarketDataProvider {
   }
 
   fetchEndOfDayBars(market: string, date?: string): Promise<EndOfDayBar[]> {
-    const sessionDate = date ?? this.data.sessionDates.get(market)?.at(-1);
+    const sessionDate = date ?? this.sessionDates.get(market)?.at(-1);
     return Promise.resolve(
       this.listStocks(market).flatMap(({ symbol, marketCap, encodedBars }) =>
         decodeBars(encodedBars)
@@ -59,7 +72,7 @@ export class ReplayProvider implements MarketDataProvider {
   /** Returns the weekdays inside the recording on which the market has no bar. */
   fetchHolidays(market: string): Promise<MarketHoliday[]> {
     const calendar = new TradingCalendar();
-    const sessionDates = this.data.sessionDates.get(market) ?? [];
+    const sessionDates = this.sessionDates.get(market) ?? [];
     const holidays: MarketHoliday[] = [];
     sessionDates.forEach((sessionDate, index) => {
       const nextSessionDate = sessionDates[index + 1] ?? sessionDate;

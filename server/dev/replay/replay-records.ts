@@ -34,6 +34,8 @@ export const listingRecordSchema = stockRecordSchema.extend({
   market_cap: numberSchema,
 });
 
+export type ListingRecord = z.infer<typeof listingRecordSchema>;
+
 export const barRecordSchema = stockRecordSchema.extend({
   date: z.iso.date(),
   open: numberSchema,
@@ -59,7 +61,7 @@ export function getSymbol({ ticker, exchange }: z.infer<typeof stockRecordSchema
 }
 
 /** The files write pence as `GBp`, and most London prices without a currency are in pence. */
-export function getCurrency({ currency, exchange }: z.infer<typeof listingRecordSchema>): string {
+export function getCurrency({ currency, exchange }: ListingRecord): string {
   if (currency === 'GBp' || (currency === '' && exchange.code === 'LSE')) {
     return 'GBX';
   }

@@ -1,16 +1,14 @@
-import { computeMean } from './statistics.js';
+import { computeMean, computeSum } from './statistics.js';
 
 /** Returns one average per value from the `period`-th on. */
 export function computeSma(values: number[], period: number): number[] {
-  const averages: number[] = [];
-  let windowSum = 0;
-  values.forEach((value, index) => {
-    windowSum += value;
-    if (index >= period - 1) {
-      averages.push(windowSum / period);
-      windowSum -= values[index - period + 1] ?? 0;
-    }
-  });
+  const averages = values.slice(period - 1);
+  let windowSum = computeSum(values.slice(0, period - 1));
+  for (let index = 0; index < averages.length; index++) {
+    windowSum += values[index + period - 1] ?? NaN;
+    averages[index] = windowSum / period;
+    windowSum -= values[index] ?? NaN;
+  }
   return averages;
 }
 
@@ -23,10 +21,11 @@ export function computeEma(values: number[], period: number, weight = 2 / (perio
     return [];
   }
   let average = computeMean(values.slice(0, period));
-  const averages = [average];
-  for (const value of values.slice(period)) {
-    average += (value - average) * weight;
-    averages.push(average);
+  const averages = values.slice(period - 1);
+  averages[0] = average;
+  for (let index = 1; index < averages.length; index++) {
+    average += ((values[index + period - 1] ?? NaN) - average) * weight;
+    averages[index] = average;
   }
   return averages;
 }

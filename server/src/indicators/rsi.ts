@@ -1,5 +1,8 @@
 import { computeEma, subtractSeries } from './moving-averages.js';
 
+export const OVERSOLD_RSI = 30;
+export const OVERBOUGHT_RSI = 70;
+
 const RSI_PERIOD = 14;
 
 /** Returns Wilder's RSI for each close from the 15th on. Like TA-Lib, it is 0 without a change. */

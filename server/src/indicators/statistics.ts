@@ -1,6 +1,10 @@
+export function computeSum(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
 /** Returns NaN when `values` is empty. */
 export function computeMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
+  return computeSum(values) / values.length;
 }
 
 /** Returns NaN when `values` is empty. */

@@ -1,12 +1,3 @@
-/** Bounds the number of price histories that are in memory at once. */
-const BATCH_SIZE = 250;
-
-export function splitIntoBatches<Item>(items: Item[]): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, batchIndex) =>
-    items.slice(batchIndex * BATCH_SIZE, (batchIndex + 1) * BATCH_SIZE),
-  );
-}
-
 export function appendToGroup<Item, Key>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
   const group = groups.get(key);
   if (group) {

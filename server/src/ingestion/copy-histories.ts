@@ -2,11 +2,10 @@ import { pipeline } from 'node:stream/promises';
 
 import { from as copyFrom } from 'pg-copy-streams';
 
-import { encodeBars } from './bar-encoding.js';
 import { equalsAny } from './bulk-sql.js';
 import { listSymbols } from './collections.js';
 import type { MarketTransaction } from './market-transaction.js';
-import type { PriceHistory } from './stock-history.js';
+import type { PriceHistory } from './stored-stocks.js';
 import { priceHistories } from './tables.js';
 
 const COPY_STATEMENT = 'copy price_histories (symbol, bars, is_backfilled) from stdin (format csv)';
@@ -14,7 +13,7 @@ const COPY_STATEMENT = 'copy price_histories (symbol, bars, is_backfilled) from 
 function* formatCsvLines(histories: PriceHistory[]): Generator<string> {
   for (const { symbol, bars, isBackfilled } of histories) {
     const quotedSymbol = `"${symbol.replaceAll('"', '""')}"`;
-    yield `${quotedSymbol},\\x${encodeBars(bars).toString('hex')},${String(isBackfilled)}\n`;
+    yield `${quotedSymbol},\\x${bars.toString('hex')},${String(isBackfilled)}\n`;
   }
 }
 

@@ -4,6 +4,7 @@ import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { CoreDependencies } from '../dependencies.js';
 import { addDays } from '../exchanges/local-time.js';
 import type { DailyBar, DateRange } from '../providers/market-data-provider.js';
+import { decodeBars } from './bar-encoding.js';
 import { equalsAny } from './bulk-sql.js';
 import { indexBySymbol, listSymbols } from './collections.js';
 import { createClosedSessionFilter } from './market-context.js';
@@ -63,7 +64,7 @@ export async function storeDailyBars(
       const fetchedBars = historiesBySymbol.get(history.symbol)?.bars ?? [];
       const validBars = normalizeBars(fetchedBars.filter(isClosedSession));
       const lastDate = validBars.at(-1)?.date;
-      const laterBars = history.bars.filter(
+      const laterBars = decodeBars(history.bars).filter(
         ({ date }) => lastDate === undefined || date > lastDate,
       );
       return { history: { ...history, bars: mergeBars(validBars, laterBars), isBackfilled: true } };

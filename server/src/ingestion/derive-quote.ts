@@ -8,7 +8,8 @@ import type { RiskAssessment } from '../risk/tables.js';
 import type { MarketContext } from './market-context.js';
 import { computePriceMetrics } from './price-metrics.js';
 import { selectPastYearSplits } from './split-records.js';
-import { buildRepairedBars, findCurrentLiveQuote, type StoredStock } from './stock-history.js';
+import { buildPriceSeries } from './stock-history.js';
+import type { StoredStock } from './stored-stocks.js';
 import { convertToUsd } from './usd-conversion.js';
 
 export interface DerivedRows {
@@ -28,15 +29,14 @@ function isStaleTrade(
 
 /** Returns null for a stock that has no price. */
 export function deriveRows(stock: StoredStock, context: MarketContext): DerivedRows | null {
-  const bars = buildRepairedBars(stock);
+  const { bars, liveQuote } = buildPriceSeries(stock);
   const currentBar = bars.at(-1);
   if (currentBar === undefined) {
     return null;
   }
-  const { market, marketCap, ...identity } = stock.listing;
-  const { symbol, exchange, currency } = identity;
+  const { symbol, ticker, name, market, exchange, currency, sector, industry } = stock.listing;
+  const { marketCap, isSample } = stock.listing;
   const { fxTable, latestSessionDates, calendar, now } = context;
-  const liveQuote = findCurrentLiveQuote(stock);
   const lastTradeDate = findLastTradeDate(bars);
   const isStale = isStaleTrade(lastTradeDate, latestSessionDates.get(exchange));
   const metrics = computePriceMetrics({ bars, currentBar, liveQuote, isStale });
@@ -58,7 +58,13 @@ export function deriveRows(stock: StoredStock, context: MarketContext): DerivedR
     context,
   );
   const quote = {
-    ...identity,
+    symbol,
+    ticker,
+    name,
+    exchange,
+    currency,
+    sector,
+    industry,
     country: getMarket(market).country,
     priceUsd,
     dollarVolume: convertToUsd(metrics.price * metrics.volume, currency, fxTable),
@@ -71,6 +77,7 @@ export function deriveRows(stock: StoredStock, context: MarketContext): DerivedR
     isStale,
     quotedAt: liveQuote?.quotedAt ?? calendar.getCloseTime(market, currentBar.date),
     fetchedAt: now,
+    isSample,
     ...metrics,
   };
   return { quote, riskAssessment };

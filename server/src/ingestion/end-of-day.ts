@@ -1,7 +1,6 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import type { CoreDependencies } from '../dependencies.js';
-import type { DailyBar, EndOfDayBar } from '../providers/market-data-provider.js';
+import type { EndOfDayBar } from '../providers/market-data-provider.js';
+import { decodeBars } from './bar-encoding.js';
 import { indexBySymbol } from './collections.js';
 import { advanceExchangeSessions } from './exchange-sessions.js';
 import { loadLatestSessionDates } from './load-status.js';
@@ -9,21 +8,15 @@ import { selectMarketCap } from './market-caps.js';
 import { createClosedSessionFilter, type MarketContext } from './market-context.js';
 import { runMarketTransaction } from './market-transaction.js';
 import { mergeBars } from './merge-bars.js';
-import { isPositive, normalizeBars } from './normalize-bars.js';
-import { loadMarketSymbols, type StoredStock } from './stock-history.js';
+import { isPositive } from './normalize-bars.js';
+import { loadMarketSymbols, type StoredStock } from './stored-stocks.js';
 import { updateStocks, type StockChanges } from './update-stocks.js';
-
-function containsBar(storedBars: DailyBar[], bar: DailyBar): boolean {
-  const storedBar = storedBars.findLast(({ date }) => date === bar.date);
-  return isDeepStrictEqual([storedBar], normalizeBars([bar]));
-}
 
 function applyBar(stock: StoredStock, bar: EndOfDayBar, context: MarketContext): StockChanges {
   const { history } = stock;
   const listing = { ...stock.listing, marketCap: selectMarketCap(stock, bar.marketCap, context) };
-  return containsBar(history.bars, bar)
-    ? { listing }
-    : { listing, history: { ...history, bars: mergeBars(history.bars, [bar]) } };
+  const bars = mergeBars(decodeBars(history.bars), [bar]);
+  return bars.equals(history.bars) ? { listing } : { listing, history: { ...history, bars } };
 }
 
 /**

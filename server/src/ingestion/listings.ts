@@ -5,7 +5,7 @@ import { equalsAny, upsertChangedRows } from './bulk-sql.js';
 import { indexBySymbol } from './collections.js';
 import { runMarketTransaction, type MarketTransaction } from './market-transaction.js';
 import { recomputeQuotes } from './update-stocks.js';
-import { loadMarketSymbols } from './stock-history.js';
+import { loadMarketSymbols } from './stored-stocks.js';
 import { listings, splits } from './tables.js';
 
 /** A list that lacks a larger share of the stored symbols is treated as truncated. */

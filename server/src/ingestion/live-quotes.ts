@@ -5,7 +5,7 @@ import { indexBySymbol, listSymbols } from './collections.js';
 import type { MarketContext } from './market-context.js';
 import { runMarketTransactions } from './market-transaction.js';
 import { isPositive } from './normalize-bars.js';
-import type { LiveQuote } from './stock-history.js';
+import type { LiveQuote } from './stored-stocks.js';
 import { updateStocks } from './update-stocks.js';
 
 /** A quote dated further ahead is invalid, and would block every refresh until its time. */

@@ -1,10 +1,10 @@
+import { splitIntoBatches } from '../batches.js';
 import type { CoreDependencies } from '../dependencies.js';
 import { EXCHANGES } from '../exchanges/exchanges.js';
 import { storeHolidays } from '../exchanges/holiday-queries.js';
 import type { EndOfDayBar, MarketDataProvider } from '../providers/market-data-provider.js';
 import { vacuumQuotes } from '../quotes/maintenance.js';
 import { recomputeSignalStatistics } from '../signal-statistics/recompute.js';
-import { splitIntoBatches } from './collections.js';
 import { getHistoryRange, storeDailyBars } from './daily-bars.js';
 import { storeEndOfDayBars } from './end-of-day.js';
 import { findListingCurrencies, storeFxRates } from './fx-rates.js';
@@ -17,7 +17,7 @@ import {
 import { storeCompanyProfiles } from './profiles.js';
 import { storeSymbolRenames } from './renames.js';
 import { storeSplits } from './splits.js';
-import { loadMarketSymbols } from './stock-history.js';
+import { loadMarketSymbols, STOCKS_PER_BATCH } from './stored-stocks.js';
 
 /** Returns the latest end-of-day bars of each market that has a session newer than the stored. */
 async function fetchNewSessions(
@@ -64,7 +64,8 @@ async function loadHistories(
   market: string,
 ): Promise<void> {
   const range = getHistoryRange(dependencies.clock.now());
-  for (const symbols of splitIntoBatches(await loadMarketSymbols(dependencies.database, market))) {
+  const marketSymbols = await loadMarketSymbols(dependencies.database, market);
+  for (const symbols of splitIntoBatches(marketSymbols, STOCKS_PER_BATCH)) {
     const histories = await Promise.all(
       symbols.map(async (symbol) => ({
         symbol,

@@ -2,7 +2,7 @@ import { getMarketDate } from '../exchanges/trading-calendar.js';
 import { getFirstSessionDate, type MarketContext } from './market-context.js';
 import { isPositive } from './normalize-bars.js';
 import type { SplitRecord } from './split-records.js';
-import type { StoredStock } from './stock-history.js';
+import type { StoredStock } from './stored-stocks.js';
 
 /** Providers multiply the new price by the old share count for about this long after a split. */
 const CAP_HOLD_SESSION_COUNT = 3;

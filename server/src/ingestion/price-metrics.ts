@@ -5,7 +5,7 @@ import { computeAverageVolume, computeRelativeVolume } from '../indicators/volum
 import type { DailyBar } from '../providers/market-data-provider.js';
 import type { QuoteRow } from '../quotes/tables.js';
 import { getYearStartDate } from './split-records.js';
-import type { LiveQuote } from './stock-history.js';
+import type { LiveQuote } from './stored-stocks.js';
 import { findUnverifiedGap } from './unverified-gaps.js';
 
 const NO_INDICATORS: Indicators = { rsi14: null, sma50: null, macd: null, macdSignal: null };

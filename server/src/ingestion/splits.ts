@@ -1,16 +1,20 @@
 import { and, between, gt } from 'drizzle-orm';
 
+import { splitIntoBatches } from '../batches.js';
 import type { CoreDependencies } from '../dependencies.js';
 import { getMarketDate } from '../exchanges/trading-calendar.js';
 import type { DateRange, Split } from '../providers/market-data-provider.js';
 import { equalsAny } from './bulk-sql.js';
-import { listSymbols, splitIntoBatches } from './collections.js';
+import { listSymbols } from './collections.js';
 import { resetHistories } from './daily-bars.js';
 import { runMarketTransactions, type MarketTransaction } from './market-transaction.js';
 import { isPositive } from './normalize-bars.js';
-import { loadMarketSymbols } from './stock-history.js';
+import { loadMarketSymbols } from './stored-stocks.js';
 import { splits } from './tables.js';
 import { recomputeQuotes } from './update-stocks.js';
+
+/** A statement takes at most 65,535 parameters. */
+const ROWS_PER_INSERT = 5000;
 
 function isValidSplit({ newShares, oldShares }: Split): boolean {
   return isPositive(newShares) && isPositive(oldShares) && newShares !== oldShares;
@@ -27,7 +31,7 @@ async function storeMarketSplits(
   await database
     .delete(splits)
     .where(and(isInMarket, gt(splits.date, today), between(splits.date, range.from, range.to)));
-  for (const batch of splitIntoBatches(marketSplits)) {
+  for (const batch of splitIntoBatches(marketSplits, ROWS_PER_INSERT)) {
     const newSplits = await database.insert(splits).values(batch).onConflictDoNothing().returning();
     const symbols = listSymbols(newSplits.filter(({ date }) => date <= today));
     await resetHistories(database, symbols);

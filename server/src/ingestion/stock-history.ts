@@ -1,74 +1,23 @@
-import { eq } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 
 import type { DailyBar } from '../providers/market-data-provider.js';
 import { decodeBars } from './bar-encoding.js';
-import { equalsAny } from './bulk-sql.js';
-import { groupBy, listSymbols } from './collections.js';
-import { removeDuplicateSplits, type SplitRecord } from './split-records.js';
 import { repairSplits } from './split-repair.js';
-import { listings, liveQuotes, priceHistories, splits } from './tables.js';
+import { loadStocks, type LiveQuote, type StoredStock } from './stored-stocks.js';
 
-export type LiveQuote = typeof liveQuotes.$inferSelect;
-
-export interface PriceHistory {
-  symbol: string;
-  /** Closed sessions only, before split repair. */
+interface PriceSeries {
+  /** Split-repaired. */
   bars: DailyBar[];
-  isBackfilled: boolean;
-}
-
-/** Everything that the provider has sent about one stock. */
-export interface StoredStock {
-  listing: typeof listings.$inferSelect;
-  history: PriceHistory;
+  /** The source of the last bar; null when that is a daily bar. */
   liveQuote: LiveQuote | null;
-  /** In date order, scheduled splits included. */
-  splits: SplitRecord[];
 }
 
-/** Leaves out the symbols that have no listing. */
-export async function loadStocks(
-  database: NodePgDatabase,
-  symbols: string[],
-): Promise<StoredStock[]> {
-  const rows = await database
-    .select({ listing: listings, history: priceHistories, liveQuote: liveQuotes })
-    .from(listings)
-    .leftJoin(priceHistories, eq(priceHistories.symbol, listings.symbol))
-    .leftJoin(liveQuotes, eq(liveQuotes.symbol, listings.symbol))
-    .where(equalsAny(listings.symbol, symbols));
-  const splitRows = await database
-    .select()
-    .from(splits)
-    .where(equalsAny(splits.symbol, symbols))
-    .orderBy(splits.date);
-  const splitsBySymbol = groupBy(splitRows, ({ symbol }) => symbol);
-  return rows.map(({ listing, history, liveQuote }) => ({
-    listing,
-    history: {
-      symbol: listing.symbol,
-      bars: history ? decodeBars(history.bars) : [],
-      isBackfilled: history?.isBackfilled ?? false,
-    },
-    liveQuote,
-    splits: removeDuplicateSplits(
-      (splitsBySymbol.get(listing.symbol) ?? []).map(({ symbol, ...split }) => split),
-    ),
-  }));
-}
-
-/** Returns the live quote, unless a traded daily bar of its session or a later one replaces it. */
-export function findCurrentLiveQuote({ liveQuote, history }: StoredStock): LiveQuote | null {
-  const lastBar = history.bars.at(-1);
-  if (liveQuote === null || lastBar === undefined) {
-    return liveQuote;
+/** A traded daily bar replaces the live quote of its session and of earlier ones. */
+function isReplacedByBar({ sessionDate }: LiveQuote, lastBar: DailyBar | undefined): boolean {
+  if (lastBar === undefined) {
+    return false;
   }
-  const isCurrent =
-    liveQuote.sessionDate === lastBar.date
-      ? lastBar.volume === 0
-      : liveQuote.sessionDate > lastBar.date;
-  return isCurrent ? liveQuote : null;
+  return sessionDate === lastBar.date ? lastBar.volume > 0 : sessionDate < lastBar.date;
 }
 
 function convertToBar({ sessionDate, price, open, high, low, volume }: LiveQuote): DailyBar {
@@ -83,29 +32,17 @@ function convertToBar({ sessionDate, price, open, high, low, volume }: LiveQuote
   };
 }
 
-/** Returns the split-repaired bars, with the current live quote as the last one. */
-export function buildRepairedBars(stock: StoredStock): DailyBar[] {
-  const liveQuote = findCurrentLiveQuote(stock);
-  if (liveQuote === null) {
-    return repairSplits(stock.history.bars, stock.splits);
+export function buildPriceSeries({ history, liveQuote, splits }: StoredStock): PriceSeries {
+  const storedBars = decodeBars(history.bars);
+  if (liveQuote === null || isReplacedByBar(liveQuote, storedBars.at(-1))) {
+    return { bars: repairSplits(storedBars, splits), liveQuote: null };
   }
-  const earlierBars = stock.history.bars.filter(({ date }) => date !== liveQuote.sessionDate);
-  return repairSplits([...earlierBars, convertToBar(liveQuote)], stock.splits);
+  const earlierBars = storedBars.filter(({ date }) => date !== liveQuote.sessionDate);
+  return { bars: repairSplits([...earlierBars, convertToBar(liveQuote)], splits), liveQuote };
 }
 
 /** Returns the bars that the stock's quote is derived from, or none for an unknown symbol. */
 export async function loadDailyBars(database: NodePgDatabase, symbol: string): Promise<DailyBar[]> {
   const [stock] = await loadStocks(database, [symbol]);
-  return stock ? buildRepairedBars(stock) : [];
-}
-
-export async function loadMarketSymbols(
-  database: NodePgDatabase,
-  market: string,
-): Promise<string[]> {
-  const rows = await database
-    .select({ symbol: listings.symbol })
-    .from(listings)
-    .where(eq(listings.market, market));
-  return listSymbols(rows);
+  return stock ? buildPriceSeries(stock).bars : [];
 }

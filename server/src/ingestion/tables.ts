@@ -40,7 +40,7 @@ export const priceHistories = pgTable('price_histories', {
   symbol: text()
     .primaryKey()
     .references(() => listings.symbol, CASCADE),
-  /** The provider's daily bars, before split repair, in the format of bar-encoding.ts. */
+  /** The bars of closed sessions, before split repair, in the format of bar-encoding.ts. */
   bars: bytea().notNull(),
   /** False until the provider's history is stored, and again after a split. */
   isBackfilled: boolean().notNull(),

@@ -1,12 +1,13 @@
+import { splitIntoBatches } from '../batches.js';
 import type { CoreDependencies } from '../dependencies.js';
 import { quotes } from '../quotes/tables.js';
 import { riskAssessments } from '../risk/tables.js';
 import { upsertChangedRows } from './bulk-sql.js';
-import { listSymbols, splitIntoBatches } from './collections.js';
+import { listSymbols } from './collections.js';
 import { copyHistories } from './copy-histories.js';
 import { deriveRows } from './derive-quote.js';
 import { runMarketTransactions, type MarketTransaction } from './market-transaction.js';
-import { loadStocks, type StoredStock } from './stock-history.js';
+import { loadStocks, STOCKS_PER_BATCH, type StoredStock } from './stored-stocks.js';
 import { listings, liveQuotes } from './tables.js';
 
 /** The parts of a stock to replace. An absent part is not written. */
@@ -41,7 +42,7 @@ export async function updateStocks(
   symbols: string[],
   getChanges: (stock: StoredStock) => StockChanges,
 ): Promise<void> {
-  for (const batch of splitIntoBatches(symbols)) {
+  for (const batch of splitIntoBatches(symbols, STOCKS_PER_BATCH)) {
     const stocks = await loadStocks(transaction.database, batch);
     const changes = stocks.map(getChanges);
     await storeChanges(transaction, changes);

@@ -1,8 +1,6 @@
 import type { Indicators } from '../indicators/indicator-series.js';
+import { OVERBOUGHT_RSI, OVERSOLD_RSI } from '../indicators/rsi.js';
 import { compareWithTolerance } from '../indicators/statistics.js';
-
-const OVERSOLD_RSI = 30;
-const OVERBOUGHT_RSI = 70;
 
 function getRsiZone(rsi: number): string {
   if (rsi < OVERSOLD_RSI) {

@@ -1,9 +1,11 @@
+import { splitIntoBatches } from '../batches.js';
 import type { Database } from '../database/client.js';
 import type { CoreDependencies } from '../dependencies.js';
 import { getMarket } from '../exchanges/exchanges.js';
 import { computeMedian } from '../indicators/statistics.js';
-import { appendToGroup, groupBy, listSymbols, splitIntoBatches } from '../ingestion/collections.js';
-import { buildRepairedBars, loadStocks } from '../ingestion/stock-history.js';
+import { appendToGroup, groupBy, listSymbols } from '../ingestion/collections.js';
+import { buildPriceSeries } from '../ingestion/stock-history.js';
+import { loadStocks, STOCKS_PER_BATCH } from '../ingestion/stored-stocks.js';
 import { listings } from '../ingestion/tables.js';
 import { convertToUsd, loadFxTable } from '../ingestion/usd-conversion.js';
 import { collectSamples } from './samples.js';
@@ -17,12 +19,12 @@ type ReturnGroups = Map<string, number[]>;
 async function collectReturns(database: Database, symbols: string[]): Promise<ReturnGroups> {
   const fxTable = await loadFxTable(database);
   const groups: ReturnGroups = new Map();
-  for (const batch of splitIntoBatches(symbols)) {
+  for (const batch of splitIntoBatches(symbols, STOCKS_PER_BATCH)) {
     const samples = (await loadStocks(database, batch)).flatMap((stock) => {
       const usdPerUnit = convertToUsd(1, stock.listing.currency, fxTable);
       return usdPerUnit === null
         ? []
-        : collectSamples(buildRepairedBars(stock), stock.splits, usdPerUnit);
+        : collectSamples(buildPriceSeries(stock).bars, stock.splits, usdPerUnit);
     });
     for (const { readingsKey, returnPct } of samples) {
       appendToGroup(groups, readingsKey, returnPct);
@@ -58,8 +60,8 @@ export async function recomputeSignalStatistics({ database }: CoreDependencies):
   }
   await database.transaction(async (transaction) => {
     await transaction.delete(signalStatistics);
-    for (const batch of splitIntoBatches(rows)) {
-      await transaction.insert(signalStatistics).values(batch);
+    if (rows.length > 0) {
+      await transaction.insert(signalStatistics).values(rows);
     }
   });
 }
