@@ -12,6 +12,7 @@ import { runMarketTransactions } from './market-transaction.js';
 import { mergeBars } from './merge-bars.js';
 import { normalizeBars } from './normalize-bars.js';
 import { listings, priceHistories } from './tables.js';
+import { isTruncated } from './truncation.js';
 import { updateStocks } from './update-stocks.js';
 
 /** Holds at least 300 sessions in every market. */
@@ -49,9 +50,19 @@ export async function resetHistories(database: NodePgDatabase, symbols: string[]
     .where(equalsAny(priceHistories.symbol, symbols));
 }
 
+function replaceBars(encodedBars: Buffer, fetchedBars: DailyBar[]): Buffer {
+  const storedBars = decodeBars(encodedBars);
+  const lastBar = fetchedBars.at(-1);
+  if (lastBar === undefined || isTruncated(fetchedBars.length, storedBars.length)) {
+    return encodedBars;
+  }
+  const laterBars = storedBars.filter(({ date }) => date > lastBar.date);
+  return mergeBars(laterBars, fetchedBars);
+}
+
 /**
  * Replaces each stock's bars up to the last fetched date, because the provider may have rescaled
- * them. A history without bars keeps the stored ones, and only counts as fetched.
+ * them. An empty or truncated history keeps the stored bars, and only counts as fetched.
  */
 export async function storeDailyBars(
   dependencies: CoreDependencies,
@@ -62,12 +73,8 @@ export async function storeDailyBars(
     const isClosedSession = createClosedSessionFilter(transaction);
     await updateStocks(transaction, listSymbols(marketHistories), ({ history }) => {
       const fetchedBars = historiesBySymbol.get(history.symbol)?.bars ?? [];
-      const validBars = normalizeBars(fetchedBars.filter(isClosedSession));
-      const lastDate = validBars.at(-1)?.date;
-      const laterBars = decodeBars(history.bars).filter(
-        ({ date }) => lastDate === undefined || date > lastDate,
-      );
-      return { history: { ...history, bars: mergeBars(validBars, laterBars), isBackfilled: true } };
+      const bars = replaceBars(history.bars, normalizeBars(fetchedBars.filter(isClosedSession)));
+      return { history: { ...history, bars, isBackfilled: true } };
     });
   });
 }

@@ -5,11 +5,10 @@ import type { EndOfDayBar } from '../providers/market-data-provider.js';
 import { groupBy, indexBySymbol } from './collections.js';
 import type { MarketTransaction } from './market-transaction.js';
 import { exchangeSessions, listings } from './tables.js';
+import { isTruncated } from './truncation.js';
 
 type ExchangeSession = typeof exchangeSessions.$inferSelect;
 
-/** A load with a smaller share of the previous session's bars is treated as truncated. */
-const MIN_COMPLETE_SHARE = 0.5;
 /** An older session is no reference, or an exchange that shrank would never advance again. */
 const MAX_REFERENCE_AGE_DAYS = 7;
 
@@ -27,7 +26,7 @@ function findLoadedSession(exchange: string, bars: EndOfDayBar[]): ExchangeSessi
 
 function canReplaceSession(stored: ExchangeSession, loaded: ExchangeSession): boolean {
   const isComplete =
-    loaded.barCount >= MIN_COMPLETE_SHARE * stored.barCount ||
+    !isTruncated(loaded.barCount, stored.barCount) ||
     loaded.latestSessionDate > addDays(stored.latestSessionDate, MAX_REFERENCE_AGE_DAYS);
   return isComplete && loaded.latestSessionDate >= stored.latestSessionDate;
 }

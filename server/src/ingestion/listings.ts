@@ -4,12 +4,10 @@ import { quotes } from '../quotes/tables.js';
 import { equalsAny, upsertChangedRows } from './bulk-sql.js';
 import { indexBySymbol } from './collections.js';
 import { runMarketTransaction, type MarketTransaction } from './market-transaction.js';
-import { recomputeQuotes } from './update-stocks.js';
 import { loadMarketSymbols } from './stored-stocks.js';
 import { listings, splits } from './tables.js';
-
-/** A list that lacks a larger share of the stored symbols is treated as truncated. */
-const MAX_DELISTED_SHARE = 0.5;
+import { isTruncated } from './truncation.js';
+import { recomputeQuotes } from './update-stocks.js';
 
 export interface MarketListings {
   market: string;
@@ -44,7 +42,7 @@ export async function storeListings(
   await runMarketTransaction(dependencies, market, async (transaction) => {
     const storedSymbols = await loadMarketSymbols(transaction.database, market);
     const absentSymbols = storedSymbols.filter((symbol) => !listingsBySymbol.has(symbol));
-    if (absentSymbols.length > MAX_DELISTED_SHARE * storedSymbols.length) {
+    if (isTruncated(storedSymbols.length - absentSymbols.length, storedSymbols.length)) {
       dependencies.logger.warn(
         { market, storedCount: storedSymbols.length, absentCount: absentSymbols.length },
         'Skipped the delistings of a truncated symbol list',

@@ -5,6 +5,7 @@ import { storeHolidays } from '../exchanges/holiday-queries.js';
 import type { EndOfDayBar, MarketDataProvider } from '../providers/market-data-provider.js';
 import { vacuumQuotes } from '../quotes/maintenance.js';
 import { recomputeSignalStatistics } from '../signal-statistics/recompute.js';
+import { runConcurrently } from './concurrency.js';
 import { getHistoryRange, storeDailyBars } from './daily-bars.js';
 import { storeEndOfDayBars } from './end-of-day.js';
 import { findListingCurrencies, storeFxRates } from './fx-rates.js';
@@ -48,12 +49,12 @@ async function loadReferenceData(
   const range = getHistoryRange(clock.now());
   await storeSymbolRenames(dependencies, await provider.fetchSymbolRenames(range));
   await storeSplits(dependencies, range, await provider.fetchSplits(range));
-  for (const market of markets) {
+  await runConcurrently(markets, async (market) => {
     await storeHolidays(database, market, await provider.fetchHolidays(market));
     const listings = await provider.fetchListings(market);
     await storeListings(dependencies, { market, listings, isSample: provider.isSample });
     await storeCompanyProfiles(dependencies, market, await provider.fetchCompanyProfiles(market));
-  }
+  });
   const currencies = await findListingCurrencies(database);
   await storeFxRates(dependencies, await provider.fetchFxRates(currencies));
 }
@@ -90,10 +91,10 @@ export async function loadMarkets(
     return;
   }
   await loadReferenceData(dependencies, provider, [...barsByMarket.keys()]);
-  for (const [market, bars] of barsByMarket) {
+  await runConcurrently([...barsByMarket], async ([market, bars]) => {
     await loadHistories(dependencies, provider, market);
     await storeEndOfDayBars(dependencies, market, bars);
-  }
+  });
   await vacuumQuotes(dependencies.database);
   await recomputeSignalStatistics(dependencies);
   await markInitialLoadComplete(dependencies.database);

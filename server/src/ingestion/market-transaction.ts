@@ -7,6 +7,7 @@ import { findMarket, getMarketCode } from '../exchanges/exchanges.js';
 import { loadTradingCalendar } from '../exchanges/holiday-queries.js';
 import { loadMediaActivity } from '../risk/media-activity.js';
 import { groupBy } from './collections.js';
+import { runConcurrently } from './concurrency.js';
 import { loadLatestSessionDates } from './load-status.js';
 import type { MarketContext } from './market-context.js';
 import { loadFxTable } from './usd-conversion.js';
@@ -49,11 +50,10 @@ export async function runMarketTransactions<Item extends { symbol: string }>(
   items: Item[],
   write: (transaction: MarketTransaction, marketItems: Item[]) => Promise<void>,
 ): Promise<void> {
-  for (const [market, marketItems] of groupBy(items, ({ symbol }) => getMarketCode(symbol))) {
-    if (findMarket(market)) {
-      await runMarketTransaction(dependencies, market, (transaction) =>
-        write(transaction, marketItems),
-      );
-    }
-  }
+  const groups = [...groupBy(items, ({ symbol }) => getMarketCode(symbol))];
+  await runConcurrently(
+    groups.filter(([market]) => findMarket(market)),
+    ([market, marketItems]) =>
+      runMarketTransaction(dependencies, market, (transaction) => write(transaction, marketItems)),
+  );
 }

@@ -4,8 +4,8 @@ import type { CoreDependencies } from '../dependencies.js';
 import type { SymbolRename } from '../providers/market-data-provider.js';
 import { quotes } from '../quotes/tables.js';
 import { runMarketTransactions, type MarketTransaction } from './market-transaction.js';
-import { recomputeQuotes } from './update-stocks.js';
 import { listings, splits, symbolRenames } from './tables.js';
+import { recomputeQuotes } from './update-stocks.js';
 
 /** Returns false when this rename, or a later one of `oldSymbol`, is already on record. */
 async function recordRename(

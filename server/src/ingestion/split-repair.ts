@@ -34,7 +34,7 @@ function findUnappliedStep(bars: DailyBar[], split: SplitRecord): PriceStep | nu
   return null;
 }
 
-function rescaleBar(bar: DailyBar, priceRatio: number): DailyBar {
+export function rescaleBar(bar: DailyBar, priceRatio: number): DailyBar {
   return {
     date: bar.date,
     open: bar.open * priceRatio,
