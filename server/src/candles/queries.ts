@@ -1,6 +1,7 @@
 import type { Database } from '../database/client.js';
 import { repairSplits } from '../ingestion/split-repair.js';
-import { buildRepairedBars, loadStocks } from '../ingestion/stock-history.js';
+import { buildPriceSeries } from '../ingestion/stock-history.js';
+import { loadStocks } from '../ingestion/stored-stocks.js';
 import { requireQuoteRow } from '../quotes/require-quote.js';
 import { buildDailySeries, extendHistory } from './daily-series.js';
 import { buildIntradaySeries, type IntradayRange } from './intraday-series.js';
@@ -29,7 +30,7 @@ export async function loadCandleSeries(
     requireQuoteRow(database, symbol),
     loadStocks(database, [symbol]),
   ]);
-  const storedBars = stock ? buildRepairedBars(stock) : [];
+  const storedBars = stock ? buildPriceSeries(stock).bars : [];
   const { monthCount, intraday } = RANGES[range];
 
   if (intraday) {
