@@ -1,23 +1,14 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { moversRoute } from '../../src/movers/routes.js';
+import { moverKindSchema } from '../../src/movers/schemas.js';
 import { quotes } from '../../src/quotes/tables.js';
 import { createTestClient } from '../../test/test-client.js';
 import { setUpTestDependencies } from '../../test/test-dependencies.js';
 import { devConfigSchema } from '../config.js';
+import { refreshSampleNews } from '../news/refresh-sample-news.js';
 import { SampleMarketProvider } from './sample-market-provider.js';
 import { createSampleRefresher } from './sample-refresher.js';
-
-const MARKET_MOVER_KINDS = [
-  'gainers',
-  'losers',
-  'volatile',
-  'volumeSurge',
-  'mostActive',
-  'newHighs',
-  'newLows',
-  'overbought',
-];
 
 const dependencies = await setUpTestDependencies({ resetsBeforeEachTest: false });
 const { clock, database } = dependencies;
@@ -40,10 +31,11 @@ describe.each([
   beforeAll(async () => {
     clock.setTime(time);
     await refreshMarket(dependencies);
+    await refreshSampleNews(dependencies);
     quoteRows = await database.select().from(quotes);
   });
 
-  it.each(MARKET_MOVER_KINDS)('has at least 15 US stocks under $5 in %s', async (kind) => {
+  it.each(moverKindSchema.options)('has at least 15 US stocks under $5 in %s', async (kind) => {
     expect((await requestUsMovers(kind)).length).toBeGreaterThanOrEqual(15);
   });
 

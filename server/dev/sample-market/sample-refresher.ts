@@ -1,12 +1,15 @@
+import { splitIntoBatches } from '../../src/batches.js';
 import type { CoreDependencies } from '../../src/dependencies.js';
 import { MARKETS } from '../../src/exchanges/exchanges.js';
-import { listSymbols, splitIntoBatches } from '../../src/ingestion/collections.js';
+import { listSymbols } from '../../src/ingestion/collections.js';
 import { storeLiveQuotes } from '../../src/ingestion/live-quotes.js';
 import { loadMarkets } from '../../src/ingestion/load-markets.js';
 import { vacuumQuotes } from '../../src/quotes/maintenance.js';
 import type { SampleMarketProvider } from './sample-market-provider.js';
 
 const MARKET_CODES = MARKETS.map(({ code }) => code);
+/** Quotes are simulated synchronously, so requests are served only between batches. */
+const QUOTE_BATCH_SIZE = 250;
 
 async function refreshLiveQuotes(
   dependencies: CoreDependencies,
@@ -14,7 +17,7 @@ async function refreshLiveQuotes(
 ): Promise<void> {
   const markets = MARKET_CODES.filter((market) => provider.getSnapshot(market).isInSession());
   const listings = await Promise.all(markets.map((market) => provider.fetchListings(market)));
-  for (const symbols of splitIntoBatches(listSymbols(listings.flat()))) {
+  for (const symbols of splitIntoBatches(listSymbols(listings.flat()), QUOTE_BATCH_SIZE)) {
     await storeLiveQuotes(dependencies, await provider.fetchQuotes(symbols));
   }
   await vacuumQuotes(dependencies.database);
