@@ -2,6 +2,8 @@ import type { Express } from 'express';
 
 import type { AnalysisDependencies } from './analyses/analyse-image.js';
 import { analysesRoute } from './analyses/routes.js';
+import type { CandleDependencies } from './candles/provider-bars.js';
+import { candlesRoute } from './candles/routes.js';
 import type { HttpConfig } from './config.js';
 import type { FundamentalsDependencies } from './consensus/fundamentals-lookup.js';
 import { consensusRoute } from './consensus/routes.js';
@@ -20,6 +22,7 @@ import { sectorsRoute } from './sectors/routes.js';
 import { signalStatisticsRoute } from './signal-statistics/routes.js';
 
 export type AppDependencies = AnalysisDependencies &
+  CandleDependencies &
   FundamentalsDependencies &
   ReadinessDependencies;
 
@@ -33,6 +36,7 @@ export const API_ROUTES: Route<AppDependencies>[] = [
   searchRoute,
   exchangesRoute,
   sectorsRoute,
+  candlesRoute,
   consensusRoute,
   riskRoute,
   signalStatisticsRoute,
