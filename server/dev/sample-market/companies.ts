@@ -18,6 +18,7 @@ const CYCLICAL_PROBABILITY = 0.4;
 interface TradingParameters {
   /** The price that the stock moves around, in the listing currency. */
   basePrice: number;
+  priceFloor: number;
   baseVolume: number;
   baseShareCount: number;
   /** Deviation of the daily log return. */
@@ -65,13 +66,15 @@ function drawTradingParameters(
 ): TradingParameters {
   const profile = getExchangeProfile(exchange);
   const { majorCurrency, unitsPerMajor } = getCurrencyUnit(currency);
+  const unitsPerUsd = (UNITS_PER_USD[majorCurrency] ?? 1) * unitsPerMajor;
   const priceFactor = random.drawFactor(profile.priceSpread);
   const priceUsd = profile.priceUsd * priceFactor;
   const marketCapUsd =
     profile.marketCapUsd * priceFactor ** CAP_PRICE_EXPONENT * random.drawFactor(0.8);
   const baseShareCount = marketCapUsd / priceUsd;
   return {
-    basePrice: priceUsd * (UNITS_PER_USD[majorCurrency] ?? 1) * unitsPerMajor,
+    basePrice: priceUsd * unitsPerUsd,
+    priceFloor: profile.priceFloorUsd * unitsPerUsd,
     baseVolume: baseShareCount * profile.turnover * random.drawFactor(0.6),
     baseShareCount,
     volatility: profile.volatility * random.drawFactor(0.2),

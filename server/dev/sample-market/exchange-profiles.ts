@@ -6,6 +6,8 @@ export interface ExchangeProfile {
   priceUsd: number;
   /** Deviation of the log price between stocks. */
   priceSpread: number;
+  /** Added to every price, because an exchange would delist a stock that fell further. */
+  priceFloorUsd: number;
   marketCapUsd: number;
   /** Share of the outstanding shares that trades in a session. */
   turnover: number;
@@ -18,6 +20,7 @@ export interface ExchangeProfile {
 const LISTED_PROFILE: ExchangeProfile = {
   priceUsd: 1.8,
   priceSpread: 0.8,
+  priceFloorUsd: 0.15,
   marketCapUsd: 90e6,
   turnover: 0.01,
   volatility: 0.04,
@@ -27,6 +30,7 @@ const LISTED_PROFILE: ExchangeProfile = {
 const OTC_PROFILE: ExchangeProfile = {
   priceUsd: 0.012,
   priceSpread: 2.2,
+  priceFloorUsd: 0,
   marketCapUsd: 4e6,
   turnover: 0.003,
   volatility: 0.065,
@@ -36,6 +40,7 @@ const OTC_PROFILE: ExchangeProfile = {
 const INTERNATIONAL_PROFILE: ExchangeProfile = {
   priceUsd: 1.5,
   priceSpread: 1.1,
+  priceFloorUsd: 0.005,
   marketCapUsd: 150e6,
   turnover: 0.002,
   volatility: 0.024,
@@ -51,7 +56,13 @@ const VENTURE_PROFILE: ExchangeProfile = {
 
 const PROFILES_BY_EXCHANGE: Record<string, ExchangeProfile> = {
   NASDAQ: LISTED_PROFILE,
-  NYSE: { ...LISTED_PROFILE, priceUsd: 8, marketCapUsd: 800e6, volatility: 0.025 },
+  NYSE: {
+    ...LISTED_PROFILE,
+    priceUsd: 8,
+    priceFloorUsd: 0.8,
+    marketCapUsd: 800e6,
+    volatility: 0.025,
+  },
   AMEX: { ...LISTED_PROFILE, priceUsd: 1.4, marketCapUsd: 70e6 },
   OTCQX: { ...VENTURE_PROFILE, priceUsd: 1.2, marketCapUsd: 90e6, volatility: 0.033 },
   OTCQB: VENTURE_PROFILE,

@@ -22,6 +22,14 @@ export function roundPrice(price: number): number {
   return price < 1000 ? Math.round(price * 100) / 100 : Math.round(price);
 }
 
+function convertToPrice(
+  { basePrice, priceFloor, volatility }: SampleCompany,
+  level: number,
+  dilution: number,
+): number {
+  return roundPrice((priceFloor + basePrice * Math.exp(volatility * level)) / dilution);
+}
+
 /** Most wicks are short and a few are long. */
 function drawWick(random: SeededRandom, wickScale: number): number {
   return 1.3 * wickScale * random.drawFraction() * random.drawFraction();
@@ -37,16 +45,15 @@ function simulateBlock(company: SampleCompany, blockIndex: number): PriceBar[] {
 
   return moves.map(({ gapReturn, sessionReturn, wickScale, volumeFactor }, offset) => {
     const dilution = getDilutionFactor(company.splitSchedule, firstSessionIndex + offset);
-    const basePrice = company.basePrice / dilution;
     const openLevel = level + gapReturn + drift / 2;
     level = openLevel + sessionReturn + drift / 2;
     const highLevel = Math.max(openLevel, level) + drawWick(random, wickScale);
     const lowLevel = Math.min(openLevel, level) - drawWick(random, wickScale);
     return {
-      open: roundPrice(basePrice * Math.exp(company.volatility * openLevel)),
-      high: roundPrice(basePrice * Math.exp(company.volatility * highLevel)),
-      low: roundPrice(basePrice * Math.exp(company.volatility * lowLevel)),
-      close: roundPrice(basePrice * Math.exp(company.volatility * level)),
+      open: convertToPrice(company, openLevel, dilution),
+      high: convertToPrice(company, highLevel, dilution),
+      low: convertToPrice(company, lowLevel, dilution),
+      close: convertToPrice(company, level, dilution),
       volume: Math.ceil(company.baseVolume * dilution * volumeFactor),
     };
   });
