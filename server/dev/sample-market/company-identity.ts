@@ -20,10 +20,10 @@ const COINED_ENDINGS = splitWords(`
   osa ovia oxa una ura yra yss ytic`);
 
 const COMPOUND_STEMS = splitWords(`
-  Alder Amber Ash Aspen Basalt Birch Bram Briar Cedar Cinder Clover Cobalt Crane Dun Elder Elk
+  Alder Amber Ash Arden Basalt Birch Bram Briar Cedar Cinder Clover Cobalt Crane Dun Elder Elk
   Ember Fallow Fen Fern Flint Frost Gale Garnet Gorse Hallow Harrow Hazel Heron Holm Juniper Kel
-  Kestrel Larch Linden Maple Marl Moss Ochre Osprey Otter Pen Pine Quarry Quill Raven Reed Rowan
-  Sable Sage Sedge Slate Sorrel Tarn Teal Thistle Tidal Umber Wick Willow Wren Yarrow`);
+  Kestrel Larch Linden Maple Marl Moss Ochre Osprey Otter Peat Pike Quarry Quill Raven Reed Rowan
+  Sable Sage Sedge Slade Sorrel Tarn Teal Thistle Tidal Umber Wick Willow Wren Yarrow`);
 
 const COMPOUND_ENDINGS = splitWords(`
   barrow beck bourne brae burn cliff combe crest croft dale fell firth gate glen haven holt
