@@ -16,11 +16,17 @@ const RANGE_FIELDS = [
   ['minRsi', 'maxRsi'],
 ] as const;
 
-const capTierSchema = z.enum(['nano', 'micro', 'small']).meta({ id: 'CapTier' });
+export const capTierSchema = z.enum(['nano', 'micro', 'small']).meta({ id: 'CapTier' });
 
 export type CapTier = z.infer<typeof capTierSchema>;
 
-const sortSchema = z.enum(['changePct', 'relativeVolume', 'dollarVolume', 'price', 'marketCap']);
+export const sortSchema = z.enum([
+  'changePct',
+  'relativeVolume',
+  'dollarVolume',
+  'price',
+  'marketCap',
+]);
 
 export type ScreenerSort = z.infer<typeof sortSchema>;
 
