@@ -1,0 +1,7 @@
+export const tabs = {
+  movers: 'Movers',
+  screener: 'Screener',
+  watchlists: 'Watchlists',
+  analysis: 'AI Analysis',
+  more: 'More',
+};

@@ -1,0 +1,57 @@
+import type { Translation } from '../../Translation';
+import type { movers as english } from '../en/movers';
+
+export const movers: Translation<typeof english> = {
+  listSelector: 'ランキングの種類',
+  openNews: 'ニュース',
+  readNews: 'ニュースを見る',
+  usMarketOpen: '取引中 {{time}} ET',
+  marketOpen: '取引中 {{time}}',
+  marketClosed: '取引時間外',
+  kinds: {
+    gainers: '値上がり率',
+    losers: '値下がり率',
+    volatile: '日中変動率',
+    volumeSurge: '出来高急増',
+    mostActive: '出来高上位',
+    newHighs: '52週高値',
+    newLows: '52週安値',
+    overbought: '買われすぎ',
+    redditTrending: 'Redditで話題',
+  },
+  explanations: {
+    gainers: '前日終値からの上昇率が大きい銘柄です。',
+    losers: '前日終値からの下落率が大きい銘柄です。',
+    volatile: '当日の高値と安値の差が大きい銘柄です。',
+    volumeSurge: '出来高が普段の3倍以上の銘柄です。',
+    mostActive: '当日の売買株数が多い銘柄です。',
+    newHighs: '過去1年の最高値に達した銘柄です。',
+    newLows: '過去1年の最安値に達した銘柄です。',
+    overbought: 'RSIが70以上で、短期間に急上昇した銘柄です。',
+    redditTrending: '24時間の言及数と、前日からの増減です。',
+  },
+  badges: {
+    range: '値幅 {{percent}}%',
+    newHigh: '52週高値',
+    newLow: '52週安値',
+    mentions_other: '{{count}}件',
+  },
+  mentionsAge: '言及数は{{time}}時点',
+  emptyTitle: '該当する銘柄はありません',
+  emptyHint: '株価上限を上げる、売買代金を下げる、国を変えるなどをお試しください。',
+  redditUnavailableTitle: 'Redditの言及数は利用できません',
+  redditUnavailableHint:
+    '現在Redditにアクセスできません。ほかのランキングとニュースはご利用いただけます。',
+  filter: {
+    title: 'ランキングの絞り込み',
+    edit: '絞り込みを変更',
+    apply: '適用',
+    country: '国・地域',
+    allCountries: '全世界',
+    priceCap: '株価上限（米ドル）',
+    dollarVolume: '最低売買代金（米ドル）',
+    dollarVolumeHint: 'わずかな取引だけで動いた銘柄を除外します。',
+    priceSummary: '${{price}}以下',
+    volumeSummary: '売買{{amount}}以上',
+  },
+};

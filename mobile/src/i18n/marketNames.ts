@@ -1,0 +1,35 @@
+import type { TFunction } from 'i18next';
+
+import type { Exchange } from '../api/types';
+
+const LABEL_BY_EXCHANGE_CODE: Record<string, string> = {
+  NASDAQ: 'Nasdaq',
+  PINK: 'OTCID / Pink',
+  GREY: 'OTC Grey',
+};
+
+/** Returns the short name of an exchange, which is the same in every language. */
+export function getExchangeLabel(exchangeCode: string): string {
+  return LABEL_BY_EXCHANGE_CODE[exchangeCode] ?? exchangeCode;
+}
+
+/** The provider can add names at any time, so one without a translation is shown as it came. */
+function translateName(key: string, defaultValue: string, t: TFunction): string {
+  return t(`market.${key}`, { defaultValue, nsSeparator: false });
+}
+
+export function getExchangeName(exchange: Exchange, t: TFunction): string {
+  return translateName(`exchanges.${exchange.code}`, exchange.name, t);
+}
+
+export function getCountryName(countryCode: string, t: TFunction): string {
+  return translateName(`countries.${countryCode}`, countryCode, t);
+}
+
+export function getSectorName(sector: string, t: TFunction): string {
+  return translateName(`sectors.${sector}`, sector, t);
+}
+
+export function getIndustryName(industry: string, t: TFunction): string {
+  return translateName(`industries.${industry}`, industry, t);
+}

@@ -1,0 +1,27 @@
+import { openSettings } from 'expo-linking';
+import { RefreshControl } from 'react-native';
+import { WebView } from 'react-native-webview';
+
+import { createApiClient } from '../api/client';
+import { requestConfirmation } from './confirmation';
+import { subscribeToNetwork } from './network';
+import type { Services } from './Services';
+import { setSystemAppearance } from './systemAppearance';
+import type { WebViewComponent } from './webView';
+
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    api: createApiClient({ baseURL: apiUrl }),
+    subscribeToNetwork,
+    requestConfirmation,
+    setSystemAppearance,
+    openSystemSettings: openSettings,
+    sheetScreenOptions: {
+      presentation: 'formSheet',
+      sheetAllowedDetents: 'fitToContents',
+      sheetCornerRadius: 24,
+    },
+    RefreshControl,
+    WebView: WebView as WebViewComponent,
+  };
+}
