@@ -1,0 +1,42 @@
+import { i18n } from '../../src/i18n/i18n';
+import type { Services } from '../../src/services/Services';
+import { BrowserRefreshControl } from './BrowserRefreshControl';
+import { BrowserWebView } from './BrowserWebView';
+
+function subscribeToNetwork(listener: (isOnline: boolean) => void): () => void {
+  const abortController = new AbortController();
+  for (const eventName of ['online', 'offline']) {
+    window.addEventListener(eventName, () => listener(navigator.onLine), {
+      signal: abortController.signal,
+    });
+  }
+  return () => abortController.abort();
+}
+
+/** Replaces the services that do nothing in the browser preview. */
+export function createBrowserServices(): Partial<Services> {
+  // The browser chooses between Chinese and Japanese glyph forms by this attribute.
+  i18n.on('languageChanged', (language) => {
+    document.documentElement.lang = language;
+  });
+
+  return {
+    subscribeToNetwork,
+    requestConfirmation: ({ title, message }) =>
+      Promise.resolve(window.confirm(`${title}\n\n${message}`)),
+    setSystemAppearance: (theme, backgroundColor) => {
+      document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+      document.body.style.backgroundColor = backgroundColor;
+    },
+    openSystemSettings: () => {
+      window.alert('On a phone, this opens the system settings.');
+      return Promise.resolve();
+    },
+    sheetScreenOptions: {
+      presentation: 'transparentModal',
+      contentStyle: { justifyContent: 'flex-end', backgroundColor: 'rgba(0, 0, 0, 0.6)' },
+    },
+    RefreshControl: BrowserRefreshControl,
+    WebView: BrowserWebView,
+  };
+}

@@ -1,0 +1,15 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { AnalysisScreen } from '../screens/analysis/AnalysisScreen';
+import type { AnalysisStackParams } from './routes';
+
+const Stack = createNativeStackNavigator<AnalysisStackParams>();
+
+export function AnalysisStack(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Analysis" component={AnalysisScreen} />
+    </Stack.Navigator>
+  );
+}

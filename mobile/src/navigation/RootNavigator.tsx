@@ -1,0 +1,56 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { AlertsScreen } from '../screens/alerts/AlertsScreen';
+import { StockAlertsScreen } from '../screens/alerts/StockAlertsScreen';
+import { MoversFilterSheet } from '../screens/movers/MoversFilterSheet';
+import { NewsScreen } from '../screens/news/NewsScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { RenamePresetSheet, SavePresetSheet } from '../screens/screener/PresetNameSheets';
+import { SearchScreen } from '../screens/search/SearchScreen';
+import { StockDetailScreen } from '../screens/stock/StockDetailScreen';
+import { AddToWatchlistSheet } from '../screens/watchlists/AddToWatchlistSheet';
+import { useServices } from '../services/ServicesContext';
+import { useSettings } from '../stores/settingsStore';
+import { useTheme } from '../theme/ThemeProvider';
+import { createNavigationTheme } from './navigationTheme';
+import type { RootStackParams } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+export function RootNavigator(): ReactNode {
+  const theme = useTheme();
+  const { sheetScreenOptions } = useServices();
+  const isRiskAccepted = useSettings((settings) => settings.riskAccepted);
+  const sheetOptions = {
+    contentStyle: { backgroundColor: theme.colors.surface },
+    ...sheetScreenOptions,
+  };
+
+  return (
+    <NavigationContainer theme={createNavigationTheme(theme)} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isRiskAccepted ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Search" component={SearchScreen} />
+            <Stack.Screen name="StockDetail" component={StockDetailScreen} />
+            <Stack.Screen name="Alerts" component={AlertsScreen} />
+            <Stack.Screen name="StockAlerts" component={StockAlertsScreen} />
+            <Stack.Screen name="News" component={NewsScreen} />
+            <Stack.Group screenOptions={sheetOptions}>
+              <Stack.Screen name="MoversFilter" component={MoversFilterSheet} />
+              <Stack.Screen name="SavePreset" component={SavePresetSheet} />
+              <Stack.Screen name="RenamePreset" component={RenamePresetSheet} />
+              <Stack.Screen name="AddToWatchlist" component={AddToWatchlistSheet} />
+            </Stack.Group>
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,15 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { WatchlistsScreen } from '../screens/watchlists/WatchlistsScreen';
+import type { WatchlistsStackParams } from './routes';
+
+const Stack = createNativeStackNavigator<WatchlistsStackParams>();
+
+export function WatchlistsStack(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Watchlists" component={WatchlistsScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,78 @@
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+  ParamListBase,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { ListFilterName, ScreenerFilter } from '../domain/screenerFilter';
+import type { ScreenerPreset } from '../stores/presetStore';
+
+export type MoversStackParams = {
+  Movers: undefined;
+};
+
+export type ScreenerStackParams = {
+  Screener: undefined;
+  ScreenerResults: { filter: ScreenerFilter; title?: string; presetId?: string };
+  ListFilter: { name: ListFilterName };
+  Presets: undefined;
+};
+
+export type WatchlistsStackParams = {
+  Watchlists: undefined;
+};
+
+export type AnalysisStackParams = {
+  Analysis: undefined;
+};
+
+export type MoreStackParams = {
+  More: undefined;
+};
+
+export type TabParams = {
+  MoversTab: NavigatorScreenParams<MoversStackParams>;
+  ScreenerTab: NavigatorScreenParams<ScreenerStackParams>;
+  WatchlistsTab: NavigatorScreenParams<WatchlistsStackParams>;
+  AnalysisTab: NavigatorScreenParams<AnalysisStackParams>;
+  MoreTab: NavigatorScreenParams<MoreStackParams>;
+};
+
+/** Screens and sheets that cover the tab bar and open from any tab. */
+export type RootStackParams = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParams>;
+  Search: undefined;
+  MoversFilter: undefined;
+  SavePreset: { filter: ScreenerFilter };
+  RenamePreset: { preset: ScreenerPreset };
+
+  StockDetail: { symbol: string };
+
+  AddToWatchlist: { symbol: string };
+
+  Alerts: undefined;
+  StockAlerts: { symbol: string };
+
+  News: { symbol: string } | undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
+  RootStackParams,
+  Name
+>;
+
+/** The props of a screen in a tab's stack, which can also navigate to the root screens. */
+export type TabScreenProps<
+  Params extends ParamListBase,
+  Name extends keyof Params & string,
+> = CompositeScreenProps<
+  NativeStackScreenProps<Params, Name>,
+  NativeStackScreenProps<RootStackParams>
+>;
+
+export type ScreenerScreenProps<Name extends keyof ScreenerStackParams> = TabScreenProps<
+  ScreenerStackParams,
+  Name
+>;

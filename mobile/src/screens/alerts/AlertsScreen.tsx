@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '../../components/Screen';
+
+export function AlertsScreen(): ReactNode {
+  return <Screen title="AlertsScreen">{null}</Screen>;
+}
