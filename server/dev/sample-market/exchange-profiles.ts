@@ -2,7 +2,7 @@ import { EXCHANGES, type Exchange } from '../../src/exchanges/exchanges.js';
 import type { SeededRandom } from './random.js';
 
 /** The typical stock of an exchange. */
-export interface ExchangeProfile {
+interface ExchangeProfile {
   priceUsd: number;
   /** Deviation of the log price between stocks. */
   priceSpread: number;

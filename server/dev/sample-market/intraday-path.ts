@@ -10,7 +10,7 @@ const NEWS_VOLUME_FACTOR = 6;
 const OPENING_VOLUME_SHARES = { ordinary: 0.08, news: 0.45 };
 
 /** The values at each minute boundary of a session: index 0 is the open. */
-export interface IntradayPath {
+interface IntradayPath {
   prices: number[];
   cumulativeVolumes: number[];
 }

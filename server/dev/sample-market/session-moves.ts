@@ -1,7 +1,7 @@
 import type { SeededRandom } from './random.js';
 
 /** One session's movement. Returns are logarithmic, in units of the stock's volatility. */
-export interface SessionMove {
+interface SessionMove {
   /** From the previous close to the open. */
   gapReturn: number;
   /** From the open to the close. */

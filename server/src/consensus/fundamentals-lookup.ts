@@ -9,7 +9,7 @@ const MAX_CACHED_SYMBOL_COUNT = 20_000;
 const NO_FUNDAMENTALS: Fundamentals = { consensus: null, floatShares: null };
 
 /** Pass only a listed symbol, because the provider bills an unknown one too. */
-export type FundamentalsLookup = (symbol: string) => Promise<Fundamentals>;
+type FundamentalsLookup = (symbol: string) => Promise<Fundamentals>;
 
 export interface FundamentalsDependencies extends CoreDependencies {
   lookUpFundamentals: FundamentalsLookup;

@@ -1,4 +1,4 @@
-export interface CurrencyUnit {
+interface CurrencyUnit {
   majorCurrency: string;
   /** 100 for a minor unit such as pence, otherwise 1. */
   unitsPerMajor: number;

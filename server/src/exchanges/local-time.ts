@@ -9,7 +9,7 @@ export const DAY_MS = 24 * HOUR_MS;
 const MAX_CACHED_CONVERSION_COUNT = 20_000;
 
 /** A wall-clock reading: `YYYY-MM-DD` and `HH:MM`. Both compare correctly as strings. */
-export interface LocalTime {
+interface LocalTime {
   date: string;
   time: string;
 }
