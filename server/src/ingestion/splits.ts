@@ -1,15 +1,14 @@
-import { and, between, gt } from 'drizzle-orm';
+import { and, between, eq, gte } from 'drizzle-orm';
 
 import { splitIntoBatches } from '../batches.js';
 import type { CoreDependencies } from '../dependencies.js';
+import { getMarketCode } from '../exchanges/exchanges.js';
 import { getMarketDate } from '../exchanges/trading-calendar.js';
 import type { DateRange, Split } from '../providers/market-data-provider.js';
-import { equalsAny } from './bulk-sql.js';
 import { listSymbols } from './collections.js';
 import { resetHistories } from './daily-bars.js';
 import { runMarketTransactions, type MarketTransaction } from './market-transaction.js';
 import { isPositive } from './normalize-bars.js';
-import { loadMarketSymbols } from './stored-stocks.js';
 import { splits } from './tables.js';
 import { recomputeQuotes } from './update-stocks.js';
 
@@ -20,23 +19,48 @@ function isValidSplit({ newShares, oldShares }: Split): boolean {
   return isPositive(newShares) && isPositive(oldShares) && newShares !== oldShares;
 }
 
+function getSplitKey({ symbol, date, newShares, oldShares }: Split): string {
+  return [symbol, date, newShares, oldShares].join(' ');
+}
+
+/** Deletes and returns the splits from today on that are within `range` but no longer listed. */
+async function deleteWithdrawnSplits(
+  { database, market, now }: MarketTransaction,
+  range: DateRange,
+  marketSplits: Split[],
+): Promise<Split[]> {
+  const listedKeys = new Set(marketSplits.map(getSplitKey));
+  const scheduledSplits = await database
+    .select()
+    .from(splits)
+    .where(
+      and(gte(splits.date, getMarketDate(market, now)), between(splits.date, range.from, range.to)),
+    );
+  const withdrawnSplits = scheduledSplits.filter(
+    (split) => getMarketCode(split.symbol) === market && !listedKeys.has(getSplitKey(split)),
+  );
+  for (const { symbol, date } of withdrawnSplits) {
+    await database.delete(splits).where(and(eq(splits.symbol, symbol), eq(splits.date, date)));
+  }
+  return withdrawnSplits;
+}
+
 async function storeMarketSplits(
   transaction: MarketTransaction,
   range: DateRange,
   marketSplits: Split[],
 ): Promise<void> {
   const { database, market, now } = transaction;
-  const today = getMarketDate(market, now);
-  const isInMarket = equalsAny(splits.symbol, await loadMarketSymbols(database, market));
-  await database
-    .delete(splits)
-    .where(and(isInMarket, gt(splits.date, today), between(splits.date, range.from, range.to)));
+  const withdrawnSplits = await deleteWithdrawnSplits(transaction, range, marketSplits);
+  const newSplits: Split[] = [];
   for (const batch of splitIntoBatches(marketSplits, ROWS_PER_INSERT)) {
-    const newSplits = await database.insert(splits).values(batch).onConflictDoNothing().returning();
-    const symbols = listSymbols(newSplits.filter(({ date }) => date <= today));
-    await resetHistories(database, symbols);
-    await recomputeQuotes(transaction, symbols);
+    newSplits.push(
+      ...(await database.insert(splits).values(batch).onConflictDoNothing().returning()),
+    );
   }
+  const today = getMarketDate(market, now);
+  await resetHistories(database, listSymbols(newSplits.filter(({ date }) => date <= today)));
+  await recomputeQuotes(transaction, listSymbols([...withdrawnSplits, ...newSplits]));
 }
 
 /**

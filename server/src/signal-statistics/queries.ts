@@ -1,8 +1,7 @@
 import { and, eq, getTableColumns, gte } from 'drizzle-orm';
 
 import type { Database } from '../database/client.js';
-import { ApiError } from '../http/api-error.js';
-import { quotes } from '../quotes/tables.js';
+import { requireQuoteRow } from '../quotes/require-quote.js';
 import { getReadingsKey } from './readings.js';
 import { MAX_PRICE_USD } from './samples.js';
 import type { SignalStatistics } from './schemas.js';
@@ -15,10 +14,7 @@ export async function findSignalStatistics(
   database: Database,
   symbol: string,
 ): Promise<SignalStatistics | null> {
-  const [quote] = await database.select().from(quotes).where(eq(quotes.symbol, symbol));
-  if (quote === undefined) {
-    throw new ApiError('not_found', `symbol (${symbol}) has no quote`);
-  }
+  const quote = await requireQuoteRow(database, symbol);
   const currentReadingsKey = getReadingsKey(quote.price, quote);
   if (currentReadingsKey === null || quote.priceUsd === null || quote.priceUsd > MAX_PRICE_USD) {
     return null;
