@@ -34,7 +34,8 @@ export async function storeListings(
       ticker,
       market,
       exchange,
-      name: name.trim() || ticker,
+      // PostgreSQL cannot store a NUL character, and one would fail the whole market.
+      name: name.replaceAll('\0', '').trim() || ticker,
       currency,
       isSample,
     }),
