@@ -6,9 +6,7 @@ import { createGunzip } from 'node:zlib';
 import { parse } from 'csv-parse';
 import type { z } from 'zod';
 
-export class ReplayFileError extends Error {
-  override readonly name = 'ReplayFileError';
-}
+import { ConfigError } from '../../src/config.js';
 
 function parseRow<CsvRecord>(
   recordSchema: z.ZodType<CsvRecord>,
@@ -36,7 +34,7 @@ function parseRow<CsvRecord>(
 
 /**
  * Passes each record of a CSV file to `handleRecord`. Row 1 is the header, and a `.gz` file is
- * decompressed. Throws a `ReplayFileError` that names the file, and the row of an invalid record.
+ * decompressed. Throws a `ConfigError` that names the file, and the row of an invalid record.
  */
 export async function readCsvFile<CsvRecord>(
   path: string,
@@ -61,6 +59,6 @@ export async function readCsvFile<CsvRecord>(
     await Promise.all([handleRows(parser), pipeline(createReadStream(path), decompressor, parser)]);
   } catch (error) {
     const reason = error instanceof Error ? error.message : String(error);
-    throw new ReplayFileError(`Cannot read the replay file ${path}: ${reason}`);
+    throw new ConfigError(`Cannot read the replay file ${path}: ${reason}`);
   }
 }

@@ -165,7 +165,7 @@ describe('an invalid recording', () => {
     ['no bars', 'bars.csv.gz', formatBars(), /No listing in the replay directory .* has a bar/],
   ])('names the cause for %s', async (_description, fileName, content, expectedMessage) => {
     await expect(loadRecording({ [fileName]: content })).rejects.toMatchObject({
-      name: 'ReplayFileError',
+      name: 'ConfigError',
       message: expect.stringMatching(expectedMessage),
     });
   });

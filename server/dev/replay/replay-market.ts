@@ -1,8 +1,8 @@
 import type { Clock } from '../../src/clock.js';
+import { ConfigError } from '../../src/config.js';
 import { HOUR_MS } from '../../src/exchanges/local-time.js';
 import { TradingCalendar } from '../../src/exchanges/trading-calendar.js';
 import type { MarketDataProvider } from '../../src/providers/market-data-provider.js';
-import { ReplayFileError } from './csv-file.js';
 import { readReplayFiles } from './replay-files.js';
 import { ReplayProvider } from './replay-provider.js';
 
@@ -13,11 +13,11 @@ export interface ReplayMarket {
   clock: Clock;
 }
 
-/** Throws a `ReplayFileError` for a missing or invalid file in `directory`. */
+/** Throws a `ConfigError` for a missing or invalid file in `directory`. */
 export async function loadReplayMarket(directory: string): Promise<ReplayMarket> {
   const data = await readReplayFiles(directory);
   if (data.stocks.length === 0) {
-    throw new ReplayFileError(`No listing in the replay directory ${directory} has a bar`);
+    throw new ConfigError(`No listing in the replay directory ${directory} has a bar`);
   }
   const provider = new ReplayProvider(data);
   const calendar = new TradingCalendar();

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { findExchange, type Exchange } from '../../src/exchanges/exchanges.js';
+import { findExchange } from '../../src/exchanges/exchanges.js';
 
 /** The replay files' spellings that differ from the exchange table's. */
 const EXCHANGE_CODES = new Map([
@@ -8,14 +8,10 @@ const EXCHANGE_CODES = new Map([
   ['EXPERT', 'OTC'],
 ]);
 
-const exchangeSchema = z.string().transform((code, context): Exchange => {
-  const exchange = findExchange(EXCHANGE_CODES.get(code) ?? code);
-  if (exchange === undefined) {
-    context.addIssue({ code: 'custom', input: code, message: 'is not in the exchange table' });
-    return z.NEVER;
-  }
-  return exchange;
-});
+const exchangeSchema = z
+  .string()
+  .transform((code) => findExchange(EXCHANGE_CODES.get(code) ?? code))
+  .nonoptional('is not in the exchange table');
 
 const stockRecordSchema = z.object({ ticker: z.string().trim().min(1), exchange: exchangeSchema });
 

@@ -1,11 +1,12 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { buildBars, repeatValue } from '../../test/bar-builders.js';
+import { buildBars, buildReverseSplit, repeatValue } from '../../test/bar-builders.js';
 import {
   buildEndOfDayBar,
   buildListing,
   DURING_NEXT_SESSION,
   findQuoteRow,
+  ingestStocks,
   loadCloses,
   NEXT_SESSION_DATE,
   TEST_SYMBOL,
@@ -52,6 +53,16 @@ describe('storeDailyBars', () => {
     await storeBars(buildBars(closes));
 
     expect(await loadCloses(dependencies)).toEqual([1, 2, 3]);
+  });
+
+  it("keeps the stored price scale until a split's first session has a bar", async () => {
+    const splits = [buildReverseSplit(10, NEXT_SESSION_DATE)];
+    await ingestStocks(dependencies, [{ bars: buildBars([1, 2]), splits }]);
+    clock.setTime(DURING_NEXT_SESSION);
+
+    await storeBars(buildBars([10, 20]));
+
+    expect(await loadCloses(dependencies)).toEqual([1, 2]);
   });
 
   it('drops the bar of a session in progress', async () => {

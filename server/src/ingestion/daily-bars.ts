@@ -3,6 +3,7 @@ import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 
 import type { CoreDependencies } from '../dependencies.js';
 import { addDays } from '../exchanges/local-time.js';
+import { getMarketDate } from '../exchanges/trading-calendar.js';
 import type { DailyBar, DateRange } from '../providers/market-data-provider.js';
 import { decodeBars } from './bar-encoding.js';
 import { equalsAny } from './bulk-sql.js';
@@ -11,6 +12,7 @@ import { createClosedSessionFilter } from './market-context.js';
 import { runMarketTransactions } from './market-transaction.js';
 import { mergeBars } from './merge-bars.js';
 import { normalizeBars } from './normalize-bars.js';
+import type { StoredStock } from './stored-stocks.js';
 import { listings, priceHistories } from './tables.js';
 import { isTruncated } from './truncation.js';
 import { updateStocks } from './update-stocks.js';
@@ -50,11 +52,20 @@ export async function resetHistories(database: NodePgDatabase, symbols: string[]
     .where(equalsAny(priceHistories.symbol, symbols));
 }
 
-function replaceBars(encodedBars: Buffer, fetchedBars: DailyBar[]): Buffer {
-  const storedBars = decodeBars(encodedBars);
+function replaceBars(
+  { history, splits }: StoredStock,
+  fetchedBars: DailyBar[],
+  today: string,
+): Buffer {
+  const storedBars = decodeBars(history.bars);
   const lastBar = fetchedBars.at(-1);
   if (lastBar === undefined || isTruncated(fetchedBars.length, storedBars.length)) {
-    return encodedBars;
+    return history.bars;
+  }
+  // A quote lists a split from its first session on. A price restated earlier would fire alerts.
+  const hasPendingSplit = splits.some(({ date }) => date > lastBar.date && date <= today);
+  if (hasPendingSplit && storedBars.length > 0) {
+    return history.bars;
   }
   const laterBars = storedBars.filter(({ date }) => date > lastBar.date);
   return mergeBars(laterBars, fetchedBars);
@@ -62,7 +73,8 @@ function replaceBars(encodedBars: Buffer, fetchedBars: DailyBar[]): Buffer {
 
 /**
  * Replaces each stock's bars up to the last fetched date, because the provider may have rescaled
- * them. An empty or truncated history keeps the stored bars, and only counts as fetched.
+ * them. A history that is empty, is truncated or ends before an effective split only counts as
+ * fetched, and the stored bars stay.
  */
 export async function storeDailyBars(
   dependencies: CoreDependencies,
@@ -71,9 +83,11 @@ export async function storeDailyBars(
   const historiesBySymbol = indexBySymbol(histories);
   await runMarketTransactions(dependencies, histories, async (transaction, marketHistories) => {
     const isClosedSession = createClosedSessionFilter(transaction);
-    await updateStocks(transaction, listSymbols(marketHistories), ({ history }) => {
+    const today = getMarketDate(transaction.market, transaction.now);
+    await updateStocks(transaction, listSymbols(marketHistories), (stock) => {
+      const { history } = stock;
       const fetchedBars = historiesBySymbol.get(history.symbol)?.bars ?? [];
-      const bars = replaceBars(history.bars, normalizeBars(fetchedBars.filter(isClosedSession)));
+      const bars = replaceBars(stock, normalizeBars(fetchedBars.filter(isClosedSession)), today);
       return { history: { ...history, bars, isBackfilled: true } };
     });
   });

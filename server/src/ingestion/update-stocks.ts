@@ -1,6 +1,6 @@
 import { splitIntoBatches } from '../batches.js';
 import type { CoreDependencies } from '../dependencies.js';
-import { quotes } from '../quotes/tables.js';
+import { storeQuotes } from '../quotes/store-quotes.js';
 import { riskAssessments } from '../risk/tables.js';
 import { upsertChangedRows } from './bulk-sql.js';
 import { listSymbols } from './collections.js';
@@ -32,7 +32,7 @@ async function storeDerivedRows(
   const rows = stocks.flatMap((stock) => deriveRows(stock, transaction) ?? []);
   const quoteRows = rows.map(({ quote }) => quote);
   const riskRows = rows.map(({ riskAssessment }) => riskAssessment);
-  await upsertChangedRows(transaction.database, quotes, quoteRows, ['fetchedAt']);
+  await storeQuotes(transaction.database, quoteRows);
   await upsertChangedRows(transaction.database, riskAssessments, riskRows);
 }
 
