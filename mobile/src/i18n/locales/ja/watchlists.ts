@@ -1,4 +1,56 @@
 import type { Translation } from '../../Translation';
 import type { watchlists as english } from '../en/watchlists';
 
-export const watchlists: Translation<typeof english> = {};
+export const watchlists: Translation<typeof english> = {
+  create: 'ウォッチリストを作成',
+  createFirst: 'リストを作成',
+  emptyTitle: 'ウォッチリストはまだありません',
+  emptyHint: '気になる銘柄をまとめて、株価をひと目で確認できます。',
+  stockCount_other: '{{count}}銘柄',
+  moveUp: '上へ移動',
+  moveDown: '下へ移動',
+  moved: '{{position}}番目に移動しました',
+  options: '「{{name}}」のオプション',
+  rename: '名前を変更',
+  duplicateName: '同じ名前のリストがあります',
+  delete: 'ウォッチリストを削除',
+  deleteTitle: '「{{name}}」を削除しますか？',
+  deleteMessage: 'この操作は取り消せません。アラートとチャートの描画は残ります。',
+  sortBy: '並び順',
+  sorts: {
+    changePct: '騰落率',
+    ticker: 'ティッカー',
+    addedAt: '追加日',
+  },
+  addStocks: '銘柄を追加',
+  findStocks: '銘柄を探す',
+  noStocksTitle: 'このリストは空です',
+  noStocksHint: '銘柄を検索するか、銘柄ページの星をタップしてください。',
+  summary: {
+    stockCount: '銘柄数',
+    risingCount: '値上がり',
+    averageChange: '平均騰落率',
+  },
+  marketCap: '時価総額 {{amount}}',
+  yearRange: '52週',
+  rowDetails: '時価総額 {{marketCap}}、52週安値 {{low}}、52週高値 {{high}}',
+  missingQuote: {
+    loading: '株価を読み込み中…',
+    notLoaded: '保存された株価はありません',
+    unavailable: '取得できません。上場廃止の可能性があります。',
+  },
+  swipeHint: '左にスワイプすると削除できます',
+  remove: '削除',
+  removeNamed: '{{ticker}}を削除',
+  removeFrom: '「{{name}}」から削除',
+  removed: '{{ticker}}を削除しました',
+  addToWatchlist: 'ウォッチリストに追加',
+  addTitle: '{{ticker}}をウォッチリストに追加',
+  createFor: '{{ticker}}を新しいリストに追加',
+  inList: '追加済み',
+  additionResults: {
+    added: '{{ticker}}を追加しました',
+    duplicate: 'すでにこのリストにあります',
+    full: 'このリストは上限の{{maxCount}}銘柄に達しています。',
+  },
+};

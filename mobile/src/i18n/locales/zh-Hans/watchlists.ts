@@ -1,4 +1,56 @@
 import type { Translation } from '../../Translation';
 import type { watchlists as english } from '../en/watchlists';
 
-export const watchlists: Translation<typeof english> = {};
+export const watchlists: Translation<typeof english> = {
+  create: '新建自选列表',
+  createFirst: '创建自选列表',
+  emptyTitle: '还没有自选列表',
+  emptyHint: '把关注的股票分组，行情一目了然。',
+  stockCount_other: '{{count}} 只股票',
+  moveUp: '上移',
+  moveDown: '下移',
+  moved: '已移到第 {{position}} 位',
+  options: '“{{name}}”的选项',
+  rename: '重命名',
+  duplicateName: '已有同名的自选列表',
+  delete: '删除自选列表',
+  deleteTitle: '删除“{{name}}”？',
+  deleteMessage: '此操作无法撤销。预警和图表画线会保留。',
+  sortBy: '排序方式',
+  sorts: {
+    changePct: '涨跌幅',
+    ticker: '代码',
+    addedAt: '最近添加',
+  },
+  addStocks: '添加股票',
+  findStocks: '搜索股票',
+  noStocksTitle: '列表还是空的',
+  noStocksHint: '搜索股票，或在个股页面点击星标。',
+  summary: {
+    stockCount: '股票数',
+    risingCount: '上涨',
+    averageChange: '平均涨跌',
+  },
+  marketCap: '市值 {{amount}}',
+  yearRange: '52周',
+  rowDetails: '市值 {{marketCap}}，52周最低 {{low}}，52周最高 {{high}}',
+  missingQuote: {
+    loading: '正在加载行情…',
+    notLoaded: '暂无已保存的行情',
+    unavailable: '无法获取，可能已退市。',
+  },
+  swipeHint: '左滑可移除股票',
+  remove: '移除',
+  removeNamed: '移除 {{ticker}}',
+  removeFrom: '从“{{name}}”移除',
+  removed: '已移除 {{ticker}}',
+  addToWatchlist: '加入自选',
+  addTitle: '将 {{ticker}} 加入自选',
+  createFor: '为 {{ticker}} 新建自选列表',
+  inList: '已添加',
+  additionResults: {
+    added: '已添加 {{ticker}}',
+    duplicate: '已在此列表中',
+    full: '列表已满，最多可添加 {{maxCount}} 只股票。',
+  },
+};

@@ -1,4 +1,56 @@
 import type { Translation } from '../../Translation';
 import type { watchlists as english } from '../en/watchlists';
 
-export const watchlists: Translation<typeof english> = {};
+export const watchlists: Translation<typeof english> = {
+  create: '新增自選股清單',
+  createFirst: '建立自選股清單',
+  emptyTitle: '尚無自選股清單',
+  emptyHint: '將追蹤的股票分類，報價一眼掌握。',
+  stockCount_other: '{{count}} 檔股票',
+  moveUp: '上移',
+  moveDown: '下移',
+  moved: '已移至第 {{position}} 位',
+  options: '「{{name}}」的選項',
+  rename: '重新命名',
+  duplicateName: '已有同名的自選股清單',
+  delete: '刪除自選股清單',
+  deleteTitle: '要刪除「{{name}}」嗎？',
+  deleteMessage: '此動作無法復原。警示與線圖畫線會保留。',
+  sortBy: '排序方式',
+  sorts: {
+    changePct: '漲跌幅',
+    ticker: '代號',
+    addedAt: '最近加入',
+  },
+  addStocks: '加入股票',
+  findStocks: '搜尋股票',
+  noStocksTitle: '這份清單還是空的',
+  noStocksHint: '搜尋股票，或在個股頁面點一下星號。',
+  summary: {
+    stockCount: '檔數',
+    risingCount: '上漲',
+    averageChange: '平均漲跌',
+  },
+  marketCap: '市值 {{amount}}',
+  yearRange: '52週',
+  rowDetails: '市值 {{marketCap}}，52週最低 {{low}}，52週最高 {{high}}',
+  missingQuote: {
+    loading: '正在載入報價…',
+    notLoaded: '尚無已儲存的報價',
+    unavailable: '無法取得，可能已下市。',
+  },
+  swipeHint: '向左滑動即可移除股票',
+  remove: '移除',
+  removeNamed: '移除 {{ticker}}',
+  removeFrom: '從「{{name}}」移除',
+  removed: '已移除 {{ticker}}',
+  addToWatchlist: '加入自選股',
+  addTitle: '將 {{ticker}} 加入自選股',
+  createFor: '為 {{ticker}} 新增自選股清單',
+  inList: '已加入',
+  additionResults: {
+    added: '已加入 {{ticker}}',
+    duplicate: '已在這份清單中',
+    full: '清單已滿，最多可加入 {{maxCount}} 檔股票。',
+  },
+};
