@@ -6,7 +6,7 @@ import type { MarketDataProvider } from '../../src/providers/market-data-provide
 import { readReplayFiles } from './replay-files.js';
 import { ReplayProvider } from './replay-provider.js';
 
-export interface ReplayMarket {
+interface ReplayMarket {
   provider: MarketDataProvider;
   markets: string[];
   /** Fixed at one hour after the recording's last close. */

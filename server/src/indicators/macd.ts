@@ -4,7 +4,7 @@ const FAST_PERIOD = 12;
 const SLOW_PERIOD = 26;
 const SIGNAL_PERIOD = 9;
 
-export interface MacdSeries {
+interface MacdSeries {
   macd: number[];
   signal: number[];
 }

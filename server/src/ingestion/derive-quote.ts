@@ -12,7 +12,7 @@ import { buildPriceSeries } from './stock-history.js';
 import type { StoredStock } from './stored-stocks.js';
 import { convertToUsd } from './usd-conversion.js';
 
-export interface DerivedRows {
+interface DerivedRows {
   quote: QuoteRow;
   riskAssessment: RiskAssessment;
 }

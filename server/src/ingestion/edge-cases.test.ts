@@ -13,6 +13,7 @@ import { getSymbols } from '../../test/quote-builders.js';
 import { createTestClient } from '../../test/test-client.js';
 import { setUpTestDependencies } from '../../test/test-dependencies.js';
 import { moversRoute } from '../movers/routes.js';
+import { moverKindSchema } from '../movers/schemas.js';
 import { quotesRoute } from '../quotes/routes.js';
 import { screenerRoute } from '../screener/routes.js';
 import { storeFxRates } from './fx-rates.js';
@@ -20,16 +21,7 @@ import { storeLiveQuotes } from './live-quotes.js';
 
 const dependencies = await setUpTestDependencies();
 
-const MOVER_KINDS = [
-  'gainers',
-  'losers',
-  'volatile',
-  'volumeSurge',
-  'mostActive',
-  'newHighs',
-  'newLows',
-  'overbought',
-];
+const MOVER_KINDS = moverKindSchema.options;
 
 function createClient() {
   return createTestClient([quotesRoute, moversRoute, screenerRoute], dependencies);

@@ -9,7 +9,7 @@ import { listings, splits } from './tables.js';
 import { isTruncated } from './truncation.js';
 import { recomputeQuotes } from './update-stocks.js';
 
-export interface MarketListings {
+interface MarketListings {
   market: string;
   /** Every common stock of the market. */
   listings: Listing[];

@@ -4,7 +4,7 @@ import type { DelayedQuote } from '../providers/market-data-provider.js';
 import { indexBySymbol, listSymbols } from './collections.js';
 import type { MarketContext } from './market-context.js';
 import { runMarketTransactions } from './market-transaction.js';
-import { isPositive } from './normalize-bars.js';
+import { isPositive, normalizeVolume } from './normalize-bars.js';
 import type { LiveQuote } from './stored-stocks.js';
 import { updateStocks } from './update-stocks.js';
 
@@ -13,7 +13,7 @@ const MAX_CLOCK_SKEW_MS = HOUR_MS;
 
 function reportsTrade({ price, volume, quotedAt }: DelayedQuote, now: Date): boolean {
   const isInFuture = quotedAt.getTime() > now.getTime() + MAX_CLOCK_SKEW_MS;
-  return isPositive(price) && isPositive(Math.round(volume)) && !isInFuture;
+  return isPositive(price) && normalizeVolume(volume) > 0 && !isInFuture;
 }
 
 function convertToRow(quote: DelayedQuote, { market, calendar }: MarketContext): LiveQuote {
@@ -26,7 +26,7 @@ function convertToRow(quote: DelayedQuote, { market, calendar }: MarketContext):
     open: isPositive(quote.open) ? quote.open : null,
     high: isPositive(quote.high) ? quote.high : null,
     low: isPositive(quote.low) ? quote.low : null,
-    volume: Math.round(quote.volume),
+    volume: normalizeVolume(quote.volume),
   };
 }
 

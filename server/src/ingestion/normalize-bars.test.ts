@@ -22,6 +22,7 @@ describe('normalizeBars', () => {
     [1250.5, 1251],
     [-5, 0],
     [NaN, 0],
+    [1e30, 0],
   ])('converts a volume of %d to %d', (volume, expected) => {
     expect(normalizeBars(buildBars([{ close: 1, volume }]))[0].volume).toBe(expected);
   });

@@ -4,6 +4,11 @@ export function isPositive(value: number | null): value is number {
   return value !== null && Number.isFinite(value) && value > 0;
 }
 
+/** Returns whole shares. An invalid volume, or one that would overflow its column, becomes 0. */
+export function normalizeVolume(volume: number): number {
+  return volume > 0 && volume <= Number.MAX_SAFE_INTEGER ? Math.round(volume) : 0;
+}
+
 function normalizeBar({ date, open, high, low, close, volume }: DailyBar): DailyBar {
   const validOpen = isPositive(open) ? open : close;
   return {
@@ -12,7 +17,7 @@ function normalizeBar({ date, open, high, low, close, volume }: DailyBar): Daily
     high: isPositive(high) ? high : Math.max(validOpen, close),
     low: isPositive(low) ? low : Math.min(validOpen, close),
     close,
-    volume: isPositive(volume) ? Math.round(volume) : 0,
+    volume: normalizeVolume(volume),
   };
 }
 

@@ -10,7 +10,7 @@ import { findUnverifiedGap } from './unverified-gaps.js';
 
 const NO_INDICATORS: Indicators = { rsi14: null, sma50: null, macd: null, macdSignal: null };
 
-export interface PriceInputs {
+interface PriceInputs {
   /** Split-repaired, and ending with `currentBar`. */
   bars: DailyBar[];
   currentBar: DailyBar;

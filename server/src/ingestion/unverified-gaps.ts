@@ -5,7 +5,7 @@ const MIN_GAP_RATIO = 4;
 /** Real news that multiplies a price also brings at least this multiple of the average volume. */
 const CONFIRMING_RELATIVE_VOLUME = 10;
 
-export interface PriceGap {
+interface PriceGap {
   date: string;
   previousClose: number;
   open: number;

@@ -14,7 +14,7 @@ import type { RiskAssessment } from './tables.js';
 
 const RECENT_SESSION_COUNT = 5;
 
-export interface RiskInputs {
+interface RiskInputs {
   symbol: string;
   exchange: string;
   /** Split-repaired, and ending with the bar of `sessionDate`. */

@@ -9,7 +9,7 @@ const MIN_SPIKE_CHANGE_PCT = 50;
 const MIN_SPIKE_MENTION_COUNT = 10;
 const MIN_SPIKE_MENTION_RATIO = 3;
 
-export interface PriceSpike {
+interface PriceSpike {
   changePct: number;
   /** The highest of the window's sessions. */
   relativeVolume: number;
@@ -17,7 +17,7 @@ export interface PriceSpike {
   baseDate: string;
 }
 
-export interface SpikeNews {
+interface SpikeNews {
   /** The close of the spike's `baseDate`, so that overnight news counts. */
   windowStartTime: Date;
   /** Null when the news feed is not current. */
