@@ -1,3 +1,5 @@
+CREATE TYPE "public"."cap_tier" AS ENUM('nano', 'micro', 'small', 'none');--> statement-breakpoint
+CREATE TYPE "public"."liquidity_grade" AS ENUM('low', 'medium', 'high');--> statement-breakpoint
 CREATE TABLE "call_usage" (
 	"date" date NOT NULL,
 	"budget" text NOT NULL,
@@ -10,6 +12,35 @@ CREATE TABLE "market_holidays" (
 	"date" date NOT NULL,
 	"early_close_time" text,
 	CONSTRAINT "market_holidays_market_date_pk" PRIMARY KEY("market","date")
+);
+--> statement-breakpoint
+CREATE TABLE "filter_rows" (
+	"volume" bigint NOT NULL,
+	"cap_tier" "cap_tier" NOT NULL,
+	"is_mover_eligible" boolean NOT NULL,
+	"is_new_high" boolean NOT NULL,
+	"is_new_low" boolean NOT NULL,
+	"has_recent_reverse_split" boolean NOT NULL,
+	"last_trade_date" date,
+	"liquidity_grade" "liquidity_grade",
+	"price_usd" double precision,
+	"dollar_volume" double precision,
+	"change_pct" double precision,
+	"relative_volume" double precision,
+	"day_range_pct" double precision,
+	"rsi14" double precision,
+	"gap_pct" double precision,
+	"pct_below_high52" double precision,
+	"market_cap" double precision,
+	"sma50_sign" smallint,
+	"country" text NOT NULL,
+	"exchange" text NOT NULL,
+	"sector" text,
+	"industry" text,
+	"symbol" text PRIMARY KEY NOT NULL,
+	"symbol_key" text NOT NULL,
+	"ticker_key" text NOT NULL,
+	"name_words" "tsvector" NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "exchange_sessions" (
@@ -155,12 +186,7 @@ CREATE TABLE "quotes" (
 	"is_stale" boolean NOT NULL,
 	"quoted_at" timestamp with time zone NOT NULL,
 	"fetched_at" timestamp with time zone NOT NULL,
-	"is_sample" boolean NOT NULL,
-	"is_above_sma50" boolean GENERATED ALWAYS AS (case when abs(price - sma50) > 1e-9 * price then price > sma50 end) STORED,
-	"has_recent_reverse_split" boolean GENERATED ALWAYS AS ('recentReverseSplit' = any(risk_flags)) STORED,
-	"symbol_key" text GENERATED ALWAYS AS (regexp_replace(translate(upper(symbol), './ ', '---'), '^0+(?=.)', '')) STORED,
-	"ticker_key" text GENERATED ALWAYS AS (regexp_replace(translate(upper(ticker), './ ', '---'), '^0+(?=.)', '')) STORED,
-	"name_words" "tsvector" GENERATED ALWAYS AS (to_tsvector('simple', regexp_replace(regexp_replace(normalize(name, nfkd), '[\u0300-\u036f\u0027\u2019]', '', 'g'), '[[:punct:]]', ' ', 'g'))) STORED
+	"is_sample" boolean NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "requested_symbols" (
@@ -185,13 +211,25 @@ CREATE TABLE "signal_statistics" (
 	CONSTRAINT "signal_statistics_country_readings_key_pk" PRIMARY KEY("country","readings_key")
 );
 --> statement-breakpoint
+ALTER TABLE "filter_rows" ADD CONSTRAINT "filter_rows_symbol_quotes_symbol_fk" FOREIGN KEY ("symbol") REFERENCES "public"."quotes"("symbol") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "live_quotes" ADD CONSTRAINT "live_quotes_symbol_listings_symbol_fk" FOREIGN KEY ("symbol") REFERENCES "public"."listings"("symbol") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "price_histories" ADD CONSTRAINT "price_histories_symbol_listings_symbol_fk" FOREIGN KEY ("symbol") REFERENCES "public"."listings"("symbol") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "risk_assessments" ADD CONSTRAINT "risk_assessments_symbol_listings_symbol_fk" FOREIGN KEY ("symbol") REFERENCES "public"."listings"("symbol") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
+CREATE INDEX "filter_rows_cap_tier_index" ON "filter_rows" USING btree ("cap_tier","price_usd","volume","last_trade_date","liquidity_grade","sma50_sign","has_recent_reverse_split");--> statement-breakpoint
+CREATE INDEX "filter_rows_exchange_index" ON "filter_rows" USING btree ("exchange","cap_tier","price_usd","volume","last_trade_date","liquidity_grade","sma50_sign","has_recent_reverse_split");--> statement-breakpoint
+CREATE INDEX "filter_rows_sector_index" ON "filter_rows" USING btree ("sector","cap_tier","price_usd","volume","last_trade_date","liquidity_grade","sma50_sign","has_recent_reverse_split","exchange");--> statement-breakpoint
+CREATE INDEX "filter_rows_industry_index" ON "filter_rows" USING btree ("industry","cap_tier","price_usd","volume","last_trade_date","liquidity_grade","sma50_sign","has_recent_reverse_split","exchange","sector");--> statement-breakpoint
+CREATE INDEX "filter_rows_change_index" ON "filter_rows" USING btree ("change_pct" DESC NULLS LAST,"symbol","cap_tier","price_usd","volume","last_trade_date","liquidity_grade","sma50_sign","has_recent_reverse_split","exchange","sector");--> statement-breakpoint
+CREATE INDEX "filter_rows_relative_volume_index" ON "filter_rows" USING btree ("relative_volume" DESC NULLS LAST);--> statement-breakpoint
+CREATE INDEX "filter_rows_dollar_volume_index" ON "filter_rows" USING btree ("dollar_volume" DESC NULLS LAST);--> statement-breakpoint
+CREATE INDEX "filter_rows_price_index" ON "filter_rows" USING btree ("price_usd" DESC NULLS LAST);--> statement-breakpoint
+CREATE INDEX "filter_rows_market_cap_index" ON "filter_rows" USING btree ("market_cap" DESC NULLS LAST);--> statement-breakpoint
+CREATE INDEX "filter_rows_classification_index" ON "filter_rows" USING btree ("sector","industry");--> statement-breakpoint
+CREATE INDEX "filter_rows_country_index" ON "filter_rows" USING btree ("country");--> statement-breakpoint
+CREATE INDEX "filter_rows_symbol_key_index" ON "filter_rows" USING btree ("symbol_key" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "filter_rows_name_words_index" ON "filter_rows" USING gin ("name_words");--> statement-breakpoint
 CREATE INDEX "listings_market_index" ON "listings" USING btree ("market");--> statement-breakpoint
 CREATE INDEX "reddit_mentions_created_at_index" ON "reddit_mentions" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "news_items_feed_index" ON "news_items" USING btree ("is_in_main_feed","published_at","source");--> statement-breakpoint
 CREATE INDEX "news_items_title_key_index" ON "news_items" USING btree ("title_key");--> statement-breakpoint
-CREATE INDEX "news_items_symbols_index" ON "news_items" USING gin ("symbols");--> statement-breakpoint
-CREATE INDEX "quotes_symbol_key_index" ON "quotes" USING btree ("symbol_key" text_pattern_ops);--> statement-breakpoint
-CREATE INDEX "quotes_name_words_index" ON "quotes" USING gin ("name_words");
+CREATE INDEX "news_items_symbols_index" ON "news_items" USING gin ("symbols");

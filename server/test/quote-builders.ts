@@ -1,7 +1,5 @@
-import { quotes, type QuoteRow } from '../src/quotes/tables.js';
-
-/** A statement takes at most 65,535 parameters. */
-const INSERT_BATCH_SIZE = 500;
+import { storeQuotes } from '../src/quotes/store-quotes.js';
+import type { QuoteRow } from '../src/quotes/tables.js';
 
 /** Returns an unchanged Nasdaq stock that traded in the session of DEFAULT_TEST_TIME. */
 export function buildQuoteRow({ symbol = 'TEST.US', ...fields }: Partial<QuoteRow> = {}): QuoteRow {
@@ -52,10 +50,7 @@ export function buildQuoteRow({ symbol = 'TEST.US', ...fields }: Partial<QuoteRo
 }
 
 export async function insertQuotes({ database }, rows: Partial<QuoteRow>[]) {
-  for (let index = 0; index < rows.length; index += INSERT_BATCH_SIZE) {
-    const batch = rows.slice(index, index + INSERT_BATCH_SIZE);
-    await database.insert(quotes).values(batch.map(buildQuoteRow));
-  }
+  await storeQuotes(database, rows.map(buildQuoteRow));
 }
 
 /** Returns the symbols of a list response, in order. */

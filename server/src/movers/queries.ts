@@ -1,4 +1,4 @@
-import { and, eq, inArray, not } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
 import type { CoreDependencies } from '../dependencies.js';
 import type { Page } from '../http/pagination.js';
@@ -6,7 +6,7 @@ import { loadRedditFetchTime } from '../mentions/reddit-availability.js';
 import { mentionCounts } from '../mentions/tables.js';
 import type { QuoteReader } from '../quotes/quote-reader.js';
 import type { Quote } from '../quotes/schemas.js';
-import { quotes } from '../quotes/tables.js';
+import { filterRows } from '../filter-rows/tables.js';
 import { buildFilterCondition } from '../screener/filters.js';
 import { MOVER_LISTS } from './mover-lists.js';
 import type { MoverPage, MoversRequest } from './schemas.js';
@@ -17,10 +17,9 @@ function findMoverQuotes(
 ): Promise<Page<Quote>> {
   const list = MOVER_LISTS[kind];
   const where = and(
-    not(quotes.isStale),
-    not(quotes.hasUnverifiedGap),
+    eq(filterRows.isMoverEligible, true),
     list.where,
-    country === undefined ? undefined : eq(quotes.country, country),
+    country === undefined ? undefined : eq(filterRows.country, country),
     buildFilterCondition({ maxPrice, minDollarVolume }),
   );
   return reader.findPage({ where, orderBy: list.orderBy }, page);

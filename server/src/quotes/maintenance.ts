@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import type { Database } from '../database/client.js';
-import { quotes } from './tables.js';
+import { filterRows } from '../filter-rows/tables.js';
 
 /**
  * Call after a bulk write, outside any transaction. Lists are read from the indexes alone only
@@ -9,5 +9,5 @@ import { quotes } from './tables.js';
  */
 export async function vacuumQuotes(database: Database): Promise<void> {
   // Truncation would take a lock that blocks readers.
-  await database.execute(sql`vacuum (analyze, truncate false) ${quotes}`);
+  await database.execute(sql`vacuum (analyze, truncate false) ${filterRows}`);
 }

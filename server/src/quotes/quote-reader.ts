@@ -1,31 +1,17 @@
-import { getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 
 import type { CoreDependencies } from '../dependencies.js';
 import { getMarketCode } from '../exchanges/exchanges.js';
 import { createCalendarLoader } from '../exchanges/holiday-queries.js';
 import type { TradingCalendar } from '../exchanges/trading-calendar.js';
+import { filterRows } from '../filter-rows/tables.js';
 import type { Page, PageRequest } from '../http/pagination.js';
+import { selectQuoteJson, type StoredQuote } from './quote-json.js';
 import type { Quote } from './schemas.js';
-import { quotes } from './tables.js';
 
-// The columns named here serve only filters, and are not part of a Quote.
-const {
-  country,
-  pctBelowHigh52,
-  isNewHigh,
-  isNewLow,
-  isAboveSma50,
-  hasRecentReverseSplit,
-  symbolKey,
-  tickerKey,
-  nameWords,
-  ...QUOTE_COLUMNS
-} = getTableColumns(quotes);
-
-type StoredQuote = Pick<typeof quotes.$inferSelect, keyof typeof QUOTE_COLUMNS>;
-
+/** Both parts refer to the columns of `filter_rows`. */
 export interface QuoteQuery {
-  where: SQL | undefined;
+  where?: SQL;
   /** Ties are ordered by symbol. */
   orderBy: SQL[];
 }
@@ -34,7 +20,7 @@ export function sortDescending(column: Column): SQL {
   return sql`${column} desc nulls last`;
 }
 
-/** Reads rows of `quotes` as Quotes. It caches the trading calendar, so a route creates it once. */
+/** Reads stored quotes as Quotes. It caches the trading calendar, so a route creates it once. */
 export class QuoteReader {
   private readonly loadCalendar: () => Promise<TradingCalendar>;
 
@@ -44,37 +30,43 @@ export class QuoteReader {
 
   /** Returns the quotes in the order of `symbols`, without unknown or repeated symbols. */
   async findBySymbols(symbols: string[]): Promise<Quote[]> {
-    const rows = await this.dependencies.database
-      .select(QUOTE_COLUMNS)
-      .from(quotes)
-      .where(sql`${quotes.symbol} = any(${sql.param(symbols)})`);
-    rows.sort((a, b) => symbols.indexOf(a.symbol) - symbols.indexOf(b.symbol));
-    return this.convertRows(rows);
+    const symbolArray = sql`${sql.param([...new Set(symbols)])}::text[]`;
+    const { items } = await this.selectRow<{ items: StoredQuote[] }>(
+      sql`${selectQuoteJson(symbolArray)} as items`,
+    );
+    return this.addMarketStatus(items);
   }
 
-  async findPage({ where, orderBy }: QuoteQuery, page: PageRequest): Promise<Page<Quote>> {
-    const { database } = this.dependencies;
-    const [rows, totalCount] = await Promise.all([
-      database
-        .select(QUOTE_COLUMNS)
-        .from(quotes)
-        .where(where)
-        .orderBy(...orderBy, quotes.symbol)
-        .limit(page.limit)
-        .offset(page.offset),
-      database.$count(quotes, where),
-    ]);
-    return { items: await this.convertRows(rows), totalCount };
+  /** Uses one statement, so the page and the count come from the same snapshot. */
+  async findPage(
+    { where = sql`true`, orderBy }: QuoteQuery,
+    { limit, offset }: PageRequest,
+  ): Promise<Page<Quote>> {
+    const matchingRows = sql`${filterRows} where ${where}`;
+    const symbolArray = sql`array(
+      select symbol from ${matchingRows}
+      order by ${sql.join(orderBy, sql`, `)}, symbol
+      limit ${limit} offset ${offset}
+    )`;
+    const { items, totalCount } = await this.selectRow<Page<StoredQuote>>(sql`
+      ${selectQuoteJson(symbolArray)} as items,
+      (select count(*)::integer from ${matchingRows}) as "totalCount"`);
+    return { items: await this.addMarketStatus(items), totalCount };
   }
 
-  private async convertRows(rows: StoredQuote[]): Promise<Quote[]> {
+  /** A SELECT without FROM returns exactly one row. */
+  private async selectRow<Row>(selectList: SQL): Promise<Row> {
+    const { rows } = await this.dependencies.database.execute(sql`select ${selectList}`);
+    return rows[0] as Row;
+  }
+
+  private async addMarketStatus(quotes: StoredQuote[]): Promise<Quote[]> {
     const calendar = await this.loadCalendar();
     const now = this.dependencies.clock.now();
-    return rows.map((row) => ({
-      ...row,
-      quotedAt: row.quotedAt.toISOString(),
-      fetchedAt: row.fetchedAt.toISOString(),
-      isMarketOpen: calendar.isOpen(getMarketCode(row.symbol), now),
-    }));
+    const markets = new Set(quotes.map(({ symbol }) => getMarketCode(symbol)));
+    const openMarkets = [...markets].filter((market) => calendar.isOpen(market, now));
+    return quotes.map((quote) =>
+      Object.assign(quote, { isMarketOpen: openMarkets.includes(getMarketCode(quote.symbol)) }),
+    );
   }
 }

@@ -1,11 +1,8 @@
-import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
-  customType,
   date,
   doublePrecision,
-  index,
   jsonb,
   pgTable,
   text,
@@ -13,74 +10,55 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import type { LiquidityGrade, RiskFlagCode } from '../risk/schemas.js';
-import { buildNameWords, buildSymbolKey } from '../search/search-keys.js';
 import type { Quote } from './schemas.js';
 
-const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
-
 /** One row per stock, derived by ingestion. `quoteSchema` describes the columns that it shares. */
-export const quotes = pgTable(
-  'quotes',
-  {
-    symbol: text().primaryKey(),
-    ticker: text().notNull(),
-    name: text().notNull(),
-    exchange: text().notNull(),
-    /** ISO 3166-1 alpha-2 code of the exchange's country. */
-    country: text().notNull(),
-    currency: text().notNull(),
-    sector: text(),
-    industry: text(),
-    price: doublePrecision().notNull(),
-    priceUsd: doublePrecision(),
-    open: doublePrecision(),
-    dayHigh: doublePrecision(),
-    dayLow: doublePrecision(),
-    previousClose: doublePrecision(),
-    changePct: doublePrecision(),
-    gapPct: doublePrecision(),
-    dayRangePct: doublePrecision(),
-    volume: bigint({ mode: 'number' }).notNull(),
-    avgVolume20: doublePrecision(),
-    relativeVolume: doublePrecision(),
-    dollarVolume: doublePrecision(),
-    marketCap: doublePrecision(),
-    high52: doublePrecision(),
-    low52: doublePrecision(),
-    /** 0 at or above `high52`. */
-    pctBelowHigh52: doublePrecision(),
-    /** `price >= high52`, unless the last 15 closes are equal. */
-    isNewHigh: boolean().notNull(),
-    /** `price <= low52`, unless the last 15 closes are equal. */
-    isNewLow: boolean().notNull(),
-    rsi14: doublePrecision(),
-    sma50: doublePrecision(),
-    macd: doublePrecision(),
-    macdSignal: doublePrecision(),
-    splits: jsonb().$type<Quote['splits']>().notNull(),
-    hasUnverifiedGap: boolean().notNull(),
-    liquidityGrade: text().$type<LiquidityGrade>(),
-    riskFlags: text().array().$type<RiskFlagCode[]>().notNull(),
-    sessionDate: date().notNull(),
-    lastTradeDate: date(),
-    isStale: boolean().notNull(),
-    quotedAt: timestamp({ withTimezone: true }).notNull(),
-    fetchedAt: timestamp({ withTimezone: true }).notNull(),
-    isSample: boolean().notNull(),
-    /** Null without an average, and at a tie within the rounding error of its sum. */
-    isAboveSma50: boolean().generatedAlwaysAs(
-      sql`case when abs(price - sma50) > 1e-9 * price then price > sma50 end`,
-    ),
-    hasRecentReverseSplit: boolean().generatedAlwaysAs(sql`'recentReverseSplit' = any(risk_flags)`),
-    symbolKey: text().generatedAlwaysAs(buildSymbolKey(sql`symbol`)),
-    tickerKey: text().generatedAlwaysAs(buildSymbolKey(sql`ticker`)),
-    nameWords: tsvector().generatedAlwaysAs(buildNameWords(sql`name`)),
-  },
-  (table) => [
-    index('quotes_symbol_key_index').on(table.symbolKey.op('text_pattern_ops')),
-    index('quotes_name_words_index').using('gin', table.nameWords),
-  ],
-);
+export const quotes = pgTable('quotes', {
+  symbol: text().primaryKey(),
+  ticker: text().notNull(),
+  name: text().notNull(),
+  exchange: text().notNull(),
+  /** ISO 3166-1 alpha-2 code of the exchange's country. */
+  country: text().notNull(),
+  currency: text().notNull(),
+  sector: text(),
+  industry: text(),
+  price: doublePrecision().notNull(),
+  priceUsd: doublePrecision(),
+  open: doublePrecision(),
+  dayHigh: doublePrecision(),
+  dayLow: doublePrecision(),
+  previousClose: doublePrecision(),
+  changePct: doublePrecision(),
+  gapPct: doublePrecision(),
+  dayRangePct: doublePrecision(),
+  volume: bigint({ mode: 'number' }).notNull(),
+  avgVolume20: doublePrecision(),
+  relativeVolume: doublePrecision(),
+  dollarVolume: doublePrecision(),
+  marketCap: doublePrecision(),
+  high52: doublePrecision(),
+  low52: doublePrecision(),
+  /** 0 at or above `high52`. */
+  pctBelowHigh52: doublePrecision(),
+  /** `price >= high52`, unless the last 15 closes are equal. */
+  isNewHigh: boolean().notNull(),
+  /** `price <= low52`, unless the last 15 closes are equal. */
+  isNewLow: boolean().notNull(),
+  rsi14: doublePrecision(),
+  sma50: doublePrecision(),
+  macd: doublePrecision(),
+  macdSignal: doublePrecision(),
+  splits: jsonb().$type<Quote['splits']>().notNull(),
+  hasUnverifiedGap: boolean().notNull(),
+  liquidityGrade: text().$type<LiquidityGrade>(),
+  riskFlags: text().array().$type<RiskFlagCode[]>().notNull(),
+  sessionDate: date().notNull(),
+  lastTradeDate: date(),
+  isStale: boolean().notNull(),
+  quotedAt: timestamp({ withTimezone: true }).notNull(),
+  fetchedAt: timestamp({ withTimezone: true }).notNull(),
+  isSample: boolean().notNull(),
+});
 
-/** The columns that ingestion writes, which are all but the generated ones. */
-export type QuoteRow = Required<typeof quotes.$inferInsert>;
+export type QuoteRow = typeof quotes.$inferSelect;

@@ -1,11 +1,12 @@
-import { and, gte, type Column, type SQL } from 'drizzle-orm';
+import { and, gte, inArray, type Column, type SQL } from 'drizzle-orm';
 
 import type { CoreDependencies } from '../dependencies.js';
 import { addDays } from '../exchanges/local-time.js';
+import { CAP_TIERS } from '../filter-rows/cap-tiers.js';
 import type { Page } from '../http/pagination.js';
 import { sortDescending, type QuoteReader } from '../quotes/quote-reader.js';
 import type { Quote } from '../quotes/schemas.js';
-import { quotes } from '../quotes/tables.js';
+import { filterRows } from '../filter-rows/tables.js';
 import { buildFilterCondition } from './filters.js';
 import {
   MAX_SYMBOL_LIST_LENGTH,
@@ -17,16 +18,21 @@ import {
 const MAX_DAYS_WITHOUT_TRADE = 30;
 
 const SORT_COLUMNS: Record<ScreenerSort, Column> = {
-  changePct: quotes.changePct,
-  relativeVolume: quotes.relativeVolume,
-  dollarVolume: quotes.dollarVolume,
-  price: quotes.priceUsd,
-  marketCap: quotes.marketCap,
+  changePct: filterRows.changePct,
+  relativeVolume: filterRows.relativeVolume,
+  dollarVolume: filterRows.dollarVolume,
+  price: filterRows.priceUsd,
+  marketCap: filterRows.marketCap,
 };
 
 function buildScreenCondition(filter: ScreenerFilter, now: Date): SQL | undefined {
   const earliestTradeDate = addDays(now.toISOString().slice(0, 10), -MAX_DAYS_WITHOUT_TRADE);
-  return and(gte(quotes.lastTradeDate, earliestTradeDate), buildFilterCondition(filter));
+  return and(
+    gte(filterRows.lastTradeDate, earliestTradeDate),
+    // Always true. It lets PostgreSQL seek to the price range within each tier of an index.
+    filter.capTiers?.length ? undefined : inArray(filterRows.capTier, CAP_TIERS),
+    buildFilterCondition(filter),
+  );
 }
 
 export function screenQuotes(
@@ -44,8 +50,8 @@ export async function screenSymbols(
   filter: ScreenerFilter,
 ): Promise<string[] | null> {
   const rows = await database
-    .select({ symbol: quotes.symbol })
-    .from(quotes)
+    .select({ symbol: filterRows.symbol })
+    .from(filterRows)
     .where(buildScreenCondition(filter, clock.now()))
     .limit(MAX_SYMBOL_LIST_LENGTH + 1);
   return rows.length > MAX_SYMBOL_LIST_LENGTH ? null : rows.map(({ symbol }) => symbol).sort();

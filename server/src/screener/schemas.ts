@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { CAP_TIERS } from '../filter-rows/cap-tiers.js';
 import { pageBodySchema } from '../http/pagination.js';
 import { createTextSchema } from '../http/validation.js';
 import { liquidityGradeSchema } from '../risk/schemas.js';
@@ -16,9 +17,7 @@ const RANGE_FIELDS = [
   ['minRsi', 'maxRsi'],
 ] as const;
 
-export const capTierSchema = z.enum(['nano', 'micro', 'small']).meta({ id: 'CapTier' });
-
-export type CapTier = z.infer<typeof capTierSchema>;
+export const capTierSchema = z.enum(CAP_TIERS).exclude(['none']).meta({ id: 'CapTier' });
 
 export const sortSchema = z.enum([
   'changePct',

@@ -1,10 +1,10 @@
 import { and, like, or, sql, type SQL } from 'drizzle-orm';
 
+import { extractWords, getSymbolKey } from '../filter-rows/search-keys.js';
+import { filterRows } from '../filter-rows/tables.js';
 import type { Page, PageRequest } from '../http/pagination.js';
 import { sortDescending, type QuoteReader } from '../quotes/quote-reader.js';
 import type { Quote } from '../quotes/schemas.js';
-import { quotes } from '../quotes/tables.js';
-import { buildSymbolKey, buildWordPrefixQuery, buildWordQuery } from './search-keys.js';
 
 /** Shorter text starts a word in too many names, so it matches only whole words, as in "3M". */
 const MIN_NAME_PREFIX_LENGTH = 3;
@@ -18,26 +18,28 @@ function normalizeSearchText(text: string): string {
 }
 
 function buildSymbolPrefixCondition(text: string): SQL {
-  const escapedText = text.replace(/[\\%_]/g, '\\$&');
-  return like(quotes.symbolKey, sql`${buildSymbolKey(escapedText)} || '%'`);
+  const escapedKey = getSymbolKey(text).replace(/[\\%_]/g, '\\$&');
+  return like(filterRows.symbolKey, `${escapedKey}%`);
 }
 
-function buildNameCondition(text: string): SQL {
-  const query =
-    text.length >= MIN_NAME_PREFIX_LENGTH ? buildWordPrefixQuery(text) : buildWordQuery(text);
-  return sql`${quotes.nameWords} @@ ${query}`;
+/** The words hold only letters and digits, so they cannot form a tsquery operator. */
+function buildNameCondition(text: string): SQL | undefined {
+  const words = extractWords(text);
+  const matchesPrefixes = words.join('').length >= MIN_NAME_PREFIX_LENGTH;
+  const query = words.map((word) => (matchesPrefixes ? `${word}:*` : word)).join(' & ');
+  return words.length > 0 ? sql`${filterRows.nameWords} @@ ${query}::tsquery` : undefined;
 }
 
 function buildRelevanceOrder(text: string): SQL[] {
-  const key = buildSymbolKey(text);
+  const key = getSymbolKey(text);
   const rank = sql`case
-    when ${quotes.symbolKey} = ${key} then 1
-    when ${quotes.tickerKey} = ${key} and ${quotes.country} = 'US' then 2
-    when ${quotes.tickerKey} = ${key} then 3
+    when ${filterRows.symbolKey} = ${key} then 1
+    when ${filterRows.tickerKey} = ${key} and ${filterRows.country} = 'US' then 2
+    when ${filterRows.tickerKey} = ${key} then 3
     when ${buildSymbolPrefixCondition(text)} then 4
     else 5
   end`;
-  return [rank, sortDescending(quotes.dollarVolume)];
+  return [rank, sortDescending(filterRows.dollarVolume)];
 }
 
 /** Matches the start of a symbol, or the words of a name. */
@@ -59,7 +61,7 @@ export async function findQuoteByTicker(
   const text = normalizeSearchText(searchText);
   const where = and(
     buildSymbolPrefixCondition(text),
-    sql`${buildSymbolKey(text)} in (${quotes.symbolKey}, ${quotes.tickerKey})`,
+    sql`${getSymbolKey(text)} in (${filterRows.symbolKey}, ${filterRows.tickerKey})`,
   );
   const { items } = await reader.findPage(
     { where, orderBy: buildRelevanceOrder(text) },

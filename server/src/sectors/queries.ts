@@ -1,23 +1,26 @@
-import { isNotNull, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import type { Database } from '../database/client.js';
-import { quotes } from '../quotes/tables.js';
+import { filterRows } from '../filter-rows/tables.js';
 import type { Sector } from './schemas.js';
 
 /** Returns the sectors and industries of the stored stocks, both in alphabetical order. */
 export async function listSectors(database: Database): Promise<Sector[]> {
-  const pairs = database
-    .selectDistinct({ sector: quotes.sector, industry: quotes.industry })
-    .from(quotes)
-    .where(isNotNull(quotes.sector))
-    .as('pairs');
-  const industries = sql`array_agg(${pairs.industry} order by ${pairs.industry})`;
-  return database
-    .select({
-      name: sql<string>`${pairs.sector}`,
-      industries: sql<string[]>`array_remove(${industries}, null)`,
-    })
-    .from(pairs)
-    .groupBy(pairs.sector)
-    .orderBy(pairs.sector);
+  // A loose index scan: each step seeks the next distinct pair, where DISTINCT reads every row.
+  const { rows } = await database.execute<Sector>(sql`
+    with recursive pairs as (
+      (select sector, industry from ${filterRows} order by sector, industry limit 1)
+      union all
+      select next_pair.* from pairs, lateral (
+        select sector, industry from ${filterRows}
+        where (sector, industry) > (pairs.sector, pairs.industry)
+        order by sector, industry limit 1
+      ) as next_pair
+    )
+    select sector as name, array_remove(array_agg(industry order by industry), null) as industries
+    from pairs
+    where sector is not null
+    group by sector
+    order by sector`);
+  return rows;
 }
