@@ -1,0 +1,31 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import { setUpJobHarness } from '../../test/job-harness.js';
+import { loadTradingCalendar } from '../exchanges/holiday-queries.js';
+import { createJobs } from './job-list.js';
+
+const { dependencies, server, runJobsAt, loadQuote } = await setUpJobHarness(createJobs(['LSE']));
+
+describe('reference data jobs', () => {
+  beforeEach(async () => {
+    server.market.addStock('ZORB.LSE', { basePrice: 249.92 });
+    await runJobsAt('2026-07-09T06:00:00Z');
+  });
+
+  it('convert a price in pence to US dollars', async () => {
+    expect(await loadQuote('ZORB.LSE')).toMatchObject({ price: 250, priceUsd: 3.125 });
+  });
+
+  it('store the sector and industry', async () => {
+    expect(await loadQuote('ZORB.LSE')).toMatchObject({
+      sector: 'Healthcare',
+      industry: 'Biotechnology',
+    });
+  });
+
+  it('store the holidays', async () => {
+    const calendar = await loadTradingCalendar(dependencies.database);
+
+    expect(calendar.isTradingDay('LSE', '2026-11-26')).toBe(false);
+  });
+});
