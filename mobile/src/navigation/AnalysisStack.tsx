@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { AnalysisHistoryScreen } from '../screens/analysis/AnalysisHistoryScreen';
 import { AnalysisScreen } from '../screens/analysis/AnalysisScreen';
 import type { AnalysisStackParams } from './routes';
 
@@ -10,6 +11,7 @@ export function AnalysisStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Analysis" component={AnalysisScreen} />
+      <Stack.Screen name="AnalysisHistory" component={AnalysisHistoryScreen} />
     </Stack.Navigator>
   );
 }
