@@ -1,6 +1,9 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
+import { FakeBackgroundRefresh } from '../dev/FakeBackgroundRefresh';
+import { FakeNotifier } from '../dev/FakeNotifier';
+import { defineAlertTask } from '../src/alerts/defineAlertTask';
 import { createApiClient } from '../src/api/client';
 import { App } from '../src/App';
 import type { Settings } from '../src/domain/settings';
@@ -23,6 +26,8 @@ export class TestApp {
   readonly webView = createFakeWebView();
   readonly services = {
     api: createApiClient({ baseURL: 'https://api.test', adapter: this.server.adapter }),
+    notifier: new FakeNotifier(),
+    backgroundRefresh: new FakeBackgroundRefresh(),
     subscribeToNetwork: this.network.subscribe,
     requestConfirmation: jest.fn(async () => true),
     setSystemAppearance: jest.fn(),
@@ -43,7 +48,9 @@ export class TestApp {
   /** Renders the app from what storage holds. */
   async launch() {
     await flushWrites();
-    render(<App services={this.services} initialStoreLoad={loadStores()} />);
+    const storeLoad = loadStores();
+    defineAlertTask(this.services, storeLoad);
+    render(<App services={this.services} initialStoreLoad={storeLoad} />);
     await advanceTime(0);
     await advanceTime(0);
   }

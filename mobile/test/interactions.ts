@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { AppState, RefreshControl } from 'react-native';
 
 export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -24,6 +24,21 @@ export async function openTab(tabName: 'Movers' | 'Screener' | 'Watchlists' | 'A
 
 export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime(0);
+}
+
+export async function setToggle(name, isOn) {
+  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', isOn);
+  await advanceTime(0);
+}
+
+/** Calls each AppState listener that has not been removed. */
+export async function setAppState(appState: 'active' | 'background') {
+  const { calls, results } = AppState.addEventListener.mock;
+  const activeCalls = calls.filter(
+    (_, index) => results[index].value.remove.mock.calls.length === 0,
+  );
+  await act(async () => activeCalls.forEach(([, listener]) => listener(appState)));
   await advanceTime(0);
 }
 

@@ -1,5 +1,7 @@
 import { i18n } from '../../src/i18n/i18n';
 import type { Services } from '../../src/services/Services';
+import { FakeBackgroundRefresh } from '../FakeBackgroundRefresh';
+import { BrowserNotifier } from './BrowserNotifier';
 import { BrowserRefreshControl } from './BrowserRefreshControl';
 import { BrowserWebView } from './BrowserWebView';
 
@@ -21,6 +23,8 @@ export function createBrowserServices(): Partial<Services> {
   });
 
   return {
+    notifier: new BrowserNotifier(),
+    backgroundRefresh: new FakeBackgroundRefresh(),
     subscribeToNetwork,
     requestConfirmation: ({ title, message }) =>
       Promise.resolve(window.confirm(`${title}\n\n${message}`)),

@@ -18,6 +18,7 @@ export function Toggle({ label, isOn, onChange, isDisabled }: ToggleProps): Reac
       value={isOn}
       onValueChange={onChange}
       disabled={isDisabled}
+      aria-disabled={isDisabled}
       thumbColor="white"
       trackColor={{ false: colors.borderStrong, true: colors.highlight }}
     />

@@ -4,13 +4,17 @@ import { View } from 'react-native';
 import { RowLabel } from './RowLabel';
 import { Toggle, type ToggleProps } from './Toggle';
 
-export function ToggleRow({
-  description,
-  ...toggleProps
-}: ToggleProps & { description?: string }): ReactNode {
+interface ToggleRowProps extends ToggleProps {
+  description?: string;
+  /** Further controls, placed before the toggle. */
+  children?: ReactNode;
+}
+
+export function ToggleRow({ description, children, ...toggleProps }: ToggleRowProps): ReactNode {
   return (
-    <View className="min-h-12 flex-row items-center gap-3">
+    <View className="min-h-12 flex-row items-center gap-2">
       <RowLabel label={toggleProps.label} description={description} />
+      {children}
       <View>
         <Toggle {...toggleProps} />
       </View>

@@ -20,7 +20,8 @@ const EXPONENT_BY_SUFFIX: Record<string, number> = {
   億: 8,
 };
 
-const UNIT_PATTERN = /[a-z]{0,2}\$|[£€¥₩]|^usd|(usd|美元|ドル|[%x×倍股株])$/g;
+/** `£` is absent: London prices are typed in pence, so ignoring it would be wrong by 100 times. */
+const UNIT_PATTERN = /[a-z]{0,2}\$|[€¥₩]|^usd|(usd|美元|ドル|[p%x×倍股株])$/g;
 const NUMBER_PATTERN = /^([+-]?)([\d.,]+)([kmb千万萬亿億]?)$/;
 const SINGLE_GROUP_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const COMMA_GROUPS_PATTERN = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;

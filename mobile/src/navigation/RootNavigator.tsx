@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import { AlertsScreen } from '../screens/alerts/AlertsScreen';
+import { PriceAlertSheet } from '../screens/alerts/PriceAlertSheet';
+import { QuietHoursSheet } from '../screens/alerts/QuietHoursSheet';
 import { StockAlertsScreen } from '../screens/alerts/StockAlertsScreen';
 import { MoversFilterSheet } from '../screens/movers/MoversFilterSheet';
 import { NewsScreen } from '../screens/news/NewsScreen';
@@ -42,6 +44,8 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="News" component={NewsScreen} />
             <Stack.Group screenOptions={sheetOptions}>
               <Stack.Screen name="MoversFilter" component={MoversFilterSheet} />
+              <Stack.Screen name="PriceAlert" component={PriceAlertSheet} />
+              <Stack.Screen name="QuietHours" component={QuietHoursSheet} />
               <Stack.Screen name="SavePreset" component={SavePresetSheet} />
               <Stack.Screen name="RenamePreset" component={RenamePresetSheet} />
               <Stack.Screen name="AddToWatchlist" component={AddToWatchlistSheet} />

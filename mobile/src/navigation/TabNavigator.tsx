@@ -7,6 +7,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAlertMonitor } from '../alerts/useAlertMonitor';
 import { AnalysisStack } from './AnalysisStack';
 import { MoreStack } from './MoreStack';
 import { MoversStack } from './MoversStack';
@@ -32,6 +33,7 @@ const TABS = [
 
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
+  useAlertMonitor();
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

@@ -5,6 +5,8 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Quote } from '../api/types';
+import type { PriceAlertType } from '../domain/alert';
 import type { ListFilterName, ScreenerFilter } from '../domain/screenerFilter';
 import type { ScreenerPreset } from '../stores/presetStore';
 
@@ -54,6 +56,8 @@ export type RootStackParams = {
 
   Alerts: undefined;
   StockAlerts: { symbol: string };
+  PriceAlert: { quote: Quote; type: PriceAlertType };
+  QuietHours: undefined;
 
   News: { symbol: string } | undefined;
 };

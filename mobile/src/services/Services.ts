@@ -4,12 +4,16 @@ import type { RefreshControlProps } from 'react-native';
 
 import type { ApiClient } from '../api/client';
 import type { ThemeSetting } from '../domain/settings';
+import type { BackgroundRefresh } from './BackgroundRefresh';
 import type { Confirmation } from './confirmation';
+import type { Notifier } from './Notifier';
 import type { WebViewComponent } from './webView';
 
 /** What the app needs from outside. Each entry point creates these and passes them to `App`. */
 export interface Services {
   api: ApiClient;
+  notifier: Notifier;
+  backgroundRefresh: BackgroundRefresh;
   /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
   subscribeToNetwork: (listener: (isOnline: boolean) => void) => () => void;
   /** Resolves to true when the user confirms. */

@@ -4,6 +4,8 @@ import { WebView } from 'react-native-webview';
 
 import { createApiClient } from '../api/client';
 import { requestConfirmation } from './confirmation';
+import { createExpoNotifier } from './createExpoNotifier';
+import { expoBackgroundRefresh } from './expoBackgroundRefresh';
 import { subscribeToNetwork } from './network';
 import type { Services } from './Services';
 import { setSystemAppearance } from './systemAppearance';
@@ -12,6 +14,8 @@ import type { WebViewComponent } from './webView';
 export function createDeviceServices(apiUrl: string): Services {
   return {
     api: createApiClient({ baseURL: apiUrl }),
+    notifier: createExpoNotifier(),
+    backgroundRefresh: expoBackgroundRefresh,
     subscribeToNetwork,
     requestConfirmation,
     setSystemAppearance,

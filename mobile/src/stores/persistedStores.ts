@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { alertStore } from './alertStore';
 import { moversFilterStore } from './moversFilterStore';
 import type { PersistedStore } from './persistence/PersistedStore';
 import { removeKeys } from './persistence/storageKeys';
@@ -9,6 +10,7 @@ import { presetStore } from './presetStore';
 import { settingsStore } from './settingsStore';
 
 const PERSISTED_STORES: PersistedStore[] = [
+  alertStore,
   moversFilterStore,
   presetRunStore,
   presetStore,

@@ -1,1 +1,55 @@
-export const alerts = {};
+export const alerts = {
+  title: 'Alerts',
+  stockTitle: '{{ticker}} alerts',
+  types: {
+    volumeSurge: 'Volume surge',
+    newHigh: 'New 52-week high',
+    newLow: 'New 52-week low',
+    priceAbove: 'Price above',
+    priceBelow: 'Price below',
+  },
+  conditions: {
+    priceAbove: 'At or above {{price}}',
+    priceBelow: 'At or below {{price}}',
+  },
+  hints: {
+    volumeSurge: 'Volume reaches 3 times its 20-day average',
+    newHigh: 'The price reaches its highest in a year',
+    newLow: 'The price reaches its lowest in a year',
+    priceAbove: 'The price rises to a level you choose',
+    priceBelow: 'The price falls to a level you choose',
+  },
+  status: {
+    paused: 'Paused',
+    unchecked: 'Not checked yet',
+    checked: 'Checked {{time}}',
+    fired: 'Notified {{time}}',
+  },
+  scheduleNote:
+    'Each alert notifies you at most once per trading day, from delayed quotes. PennyLoupe checks every minute while it is open. In the background your phone decides when checks run: every 15 minutes at best, and sometimes hours apart.',
+  priceLabel: 'Price ({{currency}})',
+  pence: 'pence',
+  latestPrice: 'The latest price is {{price}}.',
+  edit: 'Edit {{alert}}',
+  delete: 'Delete {{alert}}',
+  deleted: 'Alert deleted',
+  emptyTitle: 'No alerts yet',
+  emptyHint: 'Open a stock and tap the bell to be told when it moves.',
+  findStock: 'Find a stock',
+  unavailableTitle: 'This stock is unavailable',
+  unavailableHint: 'It may have been delisted, so its alerts can’t be checked.',
+  permission: {
+    title: 'Notifications are off',
+    message: 'Allow them to use alerts.',
+    openSettings: 'Open Settings',
+  },
+  quietHours: {
+    title: 'Quiet hours',
+    off: 'Off',
+    toggle: 'Silence alerts',
+    hint: 'Every day, in your phone’s time zone',
+    start: 'From',
+    end: 'Until',
+    emptyRange: 'Choose two different times',
+  },
+};
