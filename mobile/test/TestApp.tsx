@@ -4,6 +4,7 @@ import { RefreshControl } from 'react-native';
 import { FakeBackgroundRefresh } from '../dev/FakeBackgroundRefresh';
 import { FakeNotifier } from '../dev/FakeNotifier';
 import { defineAlertTask } from '../src/alerts/defineAlertTask';
+import { FakeBilling } from '../dev/FakeBilling';
 import { createApiClient } from '../src/api/client';
 import { App } from '../src/App';
 import type { Settings } from '../src/domain/settings';
@@ -12,6 +13,7 @@ import { loadStores } from '../src/stores/persistedStores';
 import { flushWrites } from '../src/stores/persistence/writeQueue';
 import { settingsStore } from '../src/stores/settingsStore';
 import { createFakeWebView } from './createFakeWebView';
+import { FakeImageStore } from './FakeImageStore';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeServer } from './FakeServer';
 import { advanceTime } from './interactions';
@@ -28,6 +30,10 @@ export class TestApp {
     api: createApiClient({ baseURL: 'https://api.test', adapter: this.server.adapter }),
     notifier: new FakeNotifier(),
     backgroundRefresh: new FakeBackgroundRefresh(),
+    billing: new FakeBilling((confirmation) => this.services.requestConfirmation(confirmation)),
+    pickPhoto: jest.fn(async () => ({ status: 'picked', uri: 'file:///photos/chart.png' })),
+    resizeImage: jest.fn(async () => ({ uri: 'file:///cache/a.jpg', width: 1600, height: 800 })),
+    imageStore: new FakeImageStore(),
     subscribeToNetwork: this.network.subscribe,
     requestConfirmation: jest.fn(async () => true),
     setSystemAppearance: jest.fn(),

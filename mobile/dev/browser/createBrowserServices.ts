@@ -4,6 +4,7 @@ import { FakeBackgroundRefresh } from '../FakeBackgroundRefresh';
 import { BrowserNotifier } from './BrowserNotifier';
 import { BrowserRefreshControl } from './BrowserRefreshControl';
 import { BrowserWebView } from './BrowserWebView';
+import { createBrowserImageStore } from './createBrowserImageStore';
 
 function subscribeToNetwork(listener: (isOnline: boolean) => void): () => void {
   const abortController = new AbortController();
@@ -25,6 +26,7 @@ export function createBrowserServices(): Partial<Services> {
   return {
     notifier: new BrowserNotifier(),
     backgroundRefresh: new FakeBackgroundRefresh(),
+    imageStore: createBrowserImageStore(),
     subscribeToNetwork,
     requestConfirmation: ({ title, message }) =>
       Promise.resolve(window.confirm(`${title}\n\n${message}`)),

@@ -6,9 +6,13 @@ import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { PriceAlertSheet } from '../screens/alerts/PriceAlertSheet';
 import { QuietHoursSheet } from '../screens/alerts/QuietHoursSheet';
 import { StockAlertsScreen } from '../screens/alerts/StockAlertsScreen';
+import { BrowserScreen } from '../screens/browser/BrowserScreen';
+import { AnalysisImageScreen } from '../screens/analysis/AnalysisImageScreen';
+import { AnalysisResultScreen } from '../screens/analysis/AnalysisResultScreen';
 import { MoversFilterSheet } from '../screens/movers/MoversFilterSheet';
 import { NewsScreen } from '../screens/news/NewsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { RenamePresetSheet, SavePresetSheet } from '../screens/screener/PresetNameSheets';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { StockDetailScreen } from '../screens/stock/StockDetailScreen';
@@ -38,10 +42,14 @@ export function RootNavigator(): ReactNode {
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Search" component={SearchScreen} />
+            <Stack.Screen name="AnalysisResult" component={AnalysisResultScreen} />
+            <Stack.Screen name="AnalysisImage" component={AnalysisImageScreen} />
+            <Stack.Screen name="Paywall" component={PaywallScreen} />
             <Stack.Screen name="StockDetail" component={StockDetailScreen} />
             <Stack.Screen name="Alerts" component={AlertsScreen} />
             <Stack.Screen name="StockAlerts" component={StockAlertsScreen} />
             <Stack.Screen name="News" component={NewsScreen} />
+            <Stack.Screen name="Browser" component={BrowserScreen} />
             <Stack.Group screenOptions={sheetOptions}>
               <Stack.Screen name="MoversFilter" component={MoversFilterSheet} />
               <Stack.Screen name="PriceAlert" component={PriceAlertSheet} />

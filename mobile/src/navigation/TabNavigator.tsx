@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAlertMonitor } from '../alerts/useAlertMonitor';
+import { useEntitlementRefresh } from '../screens/paywall/useEntitlementRefresh';
 import { AnalysisStack } from './AnalysisStack';
 import { MoreStack } from './MoreStack';
 import { MoversStack } from './MoversStack';
@@ -34,6 +35,7 @@ const TABS = [
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   useAlertMonitor();
+  useEntitlementRefresh();
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

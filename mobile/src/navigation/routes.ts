@@ -27,6 +27,7 @@ export type WatchlistsStackParams = {
 
 export type AnalysisStackParams = {
   Analysis: undefined;
+  AnalysisHistory: undefined;
 };
 
 export type MoreStackParams = {
@@ -49,6 +50,9 @@ export type RootStackParams = {
   MoversFilter: undefined;
   SavePreset: { filter: ScreenerFilter };
   RenamePreset: { preset: ScreenerPreset };
+  AnalysisResult: { analysisId: string };
+  AnalysisImage: { imageUri: string; imageAspectRatio: number };
+  Paywall: undefined;
 
   StockDetail: { symbol: string };
 
@@ -60,6 +64,7 @@ export type RootStackParams = {
   QuietHours: undefined;
 
   News: { symbol: string } | undefined;
+  Browser: { url: string; title: string };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

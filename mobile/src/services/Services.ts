@@ -7,6 +7,11 @@ import type { ThemeSetting } from '../domain/settings';
 import type { BackgroundRefresh } from './BackgroundRefresh';
 import type { Confirmation } from './confirmation';
 import type { Notifier } from './Notifier';
+import type { Billing } from './billing';
+import type { Confirmation } from './confirmation';
+import type { ResizedImage } from './imageResizer';
+import type { ImageStore } from './imageStore';
+import type { PhotoPickResult } from './photoPicker';
 import type { WebViewComponent } from './webView';
 
 /** What the app needs from outside. Each entry point creates these and passes them to `App`. */
@@ -14,6 +19,10 @@ export interface Services {
   api: ApiClient;
   notifier: Notifier;
   backgroundRefresh: BackgroundRefresh;
+  billing: Billing;
+  pickPhoto: () => Promise<PhotoPickResult>;
+  resizeImage: (sourceUri: string) => Promise<ResizedImage>;
+  imageStore: ImageStore;
   /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
   subscribeToNetwork: (listener: (isOnline: boolean) => void) => () => void;
   /** Resolves to true when the user confirms. */

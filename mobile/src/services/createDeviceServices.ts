@@ -3,10 +3,14 @@ import { RefreshControl } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import { createApiClient } from '../api/client';
+import { unavailableBilling } from './billing';
 import { requestConfirmation } from './confirmation';
 import { createExpoNotifier } from './createExpoNotifier';
 import { expoBackgroundRefresh } from './expoBackgroundRefresh';
+import { resizeImage } from './imageResizer';
+import { documentImageStore } from './imageStore';
 import { subscribeToNetwork } from './network';
+import { pickPhoto } from './photoPicker';
 import type { Services } from './Services';
 import { setSystemAppearance } from './systemAppearance';
 import type { WebViewComponent } from './webView';
@@ -16,6 +20,10 @@ export function createDeviceServices(apiUrl: string): Services {
     api: createApiClient({ baseURL: apiUrl }),
     notifier: createExpoNotifier(),
     backgroundRefresh: expoBackgroundRefresh,
+    billing: unavailableBilling,
+    pickPhoto,
+    resizeImage,
+    imageStore: documentImageStore,
     subscribeToNetwork,
     requestConfirmation,
     setSystemAppearance,

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { alertStore } from './alertStore';
+import { analysisStore } from './analysisStore';
+import { entitlementStore } from './entitlementStore';
 import { moversFilterStore } from './moversFilterStore';
 import type { PersistedStore } from './persistence/PersistedStore';
 import { removeKeys } from './persistence/storageKeys';
@@ -8,13 +10,19 @@ import { discardWrites } from './persistence/writeQueue';
 import { presetRunStore } from './presetRunStore';
 import { presetStore } from './presetStore';
 import { settingsStore } from './settingsStore';
+import { uploadConsentStore } from './uploadConsentStore';
+import { usageStore } from './usageStore';
 
 const PERSISTED_STORES: PersistedStore[] = [
   alertStore,
+  analysisStore,
+  entitlementStore,
   moversFilterStore,
   presetRunStore,
   presetStore,
   settingsStore,
+  uploadConsentStore,
+  usageStore,
 ];
 
 /** Rejects when storage cannot be read. Nothing may write to a store before it resolves. */

@@ -10,7 +10,7 @@ import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/IconButton';
 import { Toggle } from '../../components/Toggle';
 import type { Alert } from '../../domain/alert';
-import { getMarket, getTicker } from '../../domain/symbol';
+import { getMarketCode, getTicker } from '../../domain/symbol';
 import { alertStore, findAlert, updateAlert } from '../../stores/alertStore';
 import { useLanguage } from '../../stores/settingsStore';
 import { showToast } from '../../stores/toastStore';
@@ -61,7 +61,7 @@ export function AlertRow({
       >
         <View className="flex-row items-center gap-1.5">
           <AppText variant="mono">{getTicker(symbol)}</AppText>
-          <Badge label={getMarket(symbol)} />
+          <Badge label={getMarketCode(symbol)} />
         </View>
         <AppText>{condition}</AppText>
         <AppText variant="caption" color="textTertiary">
