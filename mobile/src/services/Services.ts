@@ -5,7 +5,6 @@ import type { RefreshControlProps } from 'react-native';
 import type { ApiClient } from '../api/client';
 import type { ThemeSetting } from '../domain/settings';
 import type { BackgroundRefresh } from './BackgroundRefresh';
-import type { Confirmation } from './confirmation';
 import type { Notifier } from './Notifier';
 import type { Billing } from './billing';
 import type { Confirmation } from './confirmation';
