@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { LANGUAGES } from './language';
+import type { NumberRule } from './numberRule';
 
 export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
 export const TRADING_STYLES = ['day', 'swing', 'long'] as const;
@@ -10,6 +11,11 @@ export const RISING_COLORS = ['green', 'red'] as const;
 export type ThemeSetting = (typeof THEME_SETTINGS)[number];
 export type TradingStyle = (typeof TRADING_STYLES)[number];
 export type RisingColor = (typeof RISING_COLORS)[number];
+
+/** The settings that the user selects from a list. */
+export type ChoiceSettingName = 'language' | 'theme' | 'risingColor' | 'style' | 'experience';
+
+export const MAX_PRICE_RULE: NumberRule = { kind: 'decimal', range: 'positive' };
 
 export const STYLE_DEFAULTS = {
   day: { maxPrice: 5, chartRange: '1mo' },
@@ -40,4 +46,13 @@ export type Settings = z.infer<typeof settingsSchema>;
 /** Chinese and Japanese markets draw rising prices in red. */
 export function getRisingColor({ risingColor, language }: Settings): RisingColor {
   return risingColor ?? (language === 'en' ? 'green' : 'red');
+}
+
+/** Returns the price cap after a change to `newStyle`. A cap that the user has edited stays. */
+export function getMaxPriceForStyle(
+  { style, defaultMaxPrice }: Settings,
+  newStyle: TradingStyle,
+): number {
+  const isEdited = defaultMaxPrice !== STYLE_DEFAULTS[style].maxPrice;
+  return isEdited ? defaultMaxPrice : STYLE_DEFAULTS[newStyle].maxPrice;
 }

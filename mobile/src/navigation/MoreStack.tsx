@@ -1,7 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { GlossaryScreen } from '../screens/more/GlossaryScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
+import { PrivacyScreen } from '../screens/more/PrivacyScreen';
+import { RiskNoticeScreen } from '../screens/more/RiskNoticeScreen';
 import type { MoreStackParams } from './routes';
 
 const Stack = createNativeStackNavigator<MoreStackParams>();
@@ -10,6 +13,9 @@ export function MoreStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="More" component={MoreScreen} />
+      <Stack.Screen name="Glossary" component={GlossaryScreen} />
+      <Stack.Screen name="RiskNotice" component={RiskNoticeScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { WatchlistScreen } from '../screens/watchlists/WatchlistScreen';
 import { WatchlistsScreen } from '../screens/watchlists/WatchlistsScreen';
 import type { WatchlistsStackParams } from './routes';
 
@@ -10,6 +11,7 @@ export function WatchlistsStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Watchlists" component={WatchlistsScreen} />
+      <Stack.Screen name="Watchlist" component={WatchlistScreen} />
     </Stack.Navigator>
   );
 }

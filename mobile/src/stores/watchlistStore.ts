@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { isSameName } from '../domain/names';
 import {
   checkAddition,
   hasSymbol,
@@ -26,6 +27,10 @@ function listWatchlists(): Watchlist[] {
 
 export function findWatchlist(watchlistId: string): Watchlist | undefined {
   return watchlistStore.getState()[watchlistId];
+}
+
+export function findWatchlistByName(name: string): Watchlist | undefined {
+  return listWatchlists().find((watchlist) => isSameName(watchlist.name, name));
 }
 
 /** Returns the watchlists in the user's order. */
@@ -73,8 +78,11 @@ export function addToWatchlist(
   return result;
 }
 
-export function removeFromWatchlist(watchlist: Watchlist, symbol: string): void {
-  watchlistStore.put(omitSymbol(watchlist, symbol));
+export function removeFromWatchlist(watchlistId: string, symbol: string): void {
+  const watchlist = findWatchlist(watchlistId);
+  if (watchlist) {
+    watchlistStore.put(omitSymbol(watchlist, symbol));
+  }
 }
 
 export function renameWatchlistSymbol(oldSymbol: string, newSymbol: string): void {

@@ -39,7 +39,6 @@ export const watchlists = {
   },
   swipeHint: 'Swipe a stock left to remove it',
   remove: 'Remove',
-  removeNamed: 'Remove {{ticker}}',
   removeFrom: 'Remove from {{name}}',
   removed: '{{ticker}} removed',
   addToWatchlist: 'Add to watchlist',

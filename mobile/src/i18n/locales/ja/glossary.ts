@@ -1,4 +1,69 @@
 import type { Translation } from '../../Translation';
 import type { glossary as english } from '../en/glossary';
 
-export const glossary: Translation<typeof english> = {};
+export const glossary: Translation<typeof english> = {
+  title: '用語集',
+  introduction: 'PennyLoupeに出てくる用語をやさしく説明します。',
+  topics: {
+    pennyStock: {
+      title: '低位株（ペニー株）',
+      body: '株価がおよそ5ドル未満の小さな会社の株。株価が低くても割安とは限りません。',
+    },
+    otc: {
+      title: 'OTC（店頭市場）',
+      body: '取引所ではなく業者を通じた売買。基準はOTCQXが最も厳しく、次がOTCQBです。ピンクやグレー市場の企業は開示がごくわずかな場合があります。',
+    },
+    marketCap: {
+      title: '時価総額',
+      body: '発行済み株式すべての価値。ナノは5000万ドル未満、マイクロは5000万〜3億ドル、小型は3億〜20億ドルです。',
+    },
+    volume: {
+      title: '出来高と出来高倍率',
+      body: '出来高は1日に売買された株数。「3×」は直前20営業日の平均の3倍という意味です。',
+    },
+    liquidity: {
+      title: '流動性',
+      body: '株価を動かさずに売買できる度合い。1日の売買代金が少ないほど、手仕舞いが難しくなります。',
+    },
+    float: {
+      title: '浮動株',
+      body: '市場で自由に売買できる株式。少ないと、わずかな注文でも株価が大きく動きます。',
+    },
+    gap: {
+      title: '窓（ギャップ）',
+      body: '前日の終値と当日の始値の差。ニュースの後によく生じます。',
+    },
+    candlestick: {
+      title: 'ローソク足',
+      body: 'チャート上の1期間。実体は始値から終値まで、ヒゲは高値と安値を表します。',
+    },
+    levels: {
+      title: '支持線と抵抗線',
+      body: '過去に下げ止まった価格（支持線）と上げ止まった価格（抵抗線）。これを抜けることをブレイクアウトといいます。',
+    },
+    movingAverage: {
+      title: '移動平均線',
+      body: '直近50日間などの終値の平均。株価がこれより上なら上昇傾向とみられます。',
+    },
+    rsi: {
+      title: 'RSI（相対力指数）',
+      body: '最近の値上がり幅と値下がり幅を0〜100で比べた指標。70以上は買われすぎ、30以下は売られすぎとされますが、長く続くこともあります。',
+    },
+    macd: {
+      title: 'MACD',
+      body: '短期と長期の移動平均の差。シグナル線より上なら上昇の勢いが強まり、下なら弱まっています。',
+    },
+    reverseSplit: {
+      title: '株式併合',
+      body: '複数の株を1株にまとめること。株価は上がっても保有額は変わりません。上場廃止を避けるためによく行われます。',
+    },
+    dilution: {
+      title: '希薄化',
+      body: '資金調達のために新株が発行され、1株あたりの持ち分が小さくなること。',
+    },
+    pumpAndDump: {
+      title: '買い煽りと売り抜け',
+      body: '保有株を煽って値上がりしたところで売り抜け、後から買った人に損をさせる不正行為。',
+    },
+  },
+};

@@ -41,7 +41,6 @@ export const watchlists: Translation<typeof english> = {
   },
   swipeHint: '左にスワイプすると削除できます',
   remove: '削除',
-  removeNamed: '{{ticker}}を削除',
   removeFrom: '「{{name}}」から削除',
   removed: '{{ticker}}を削除しました',
   addToWatchlist: 'ウォッチリストに追加',

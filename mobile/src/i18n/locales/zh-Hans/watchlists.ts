@@ -41,7 +41,6 @@ export const watchlists: Translation<typeof english> = {
   },
   swipeHint: '左滑可移除股票',
   remove: '移除',
-  removeNamed: '移除 {{ticker}}',
   removeFrom: '从“{{name}}”移除',
   removed: '已移除 {{ticker}}',
   addToWatchlist: '加入自选',

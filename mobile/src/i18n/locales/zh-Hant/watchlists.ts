@@ -41,7 +41,6 @@ export const watchlists: Translation<typeof english> = {
   },
   swipeHint: '向左滑動即可移除股票',
   remove: '移除',
-  removeNamed: '移除 {{ticker}}',
   removeFrom: '從「{{name}}」移除',
   removed: '已移除 {{ticker}}',
   addToWatchlist: '加入自選股',

@@ -1,0 +1,8 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+
+import markImage from '../../assets/mark.png';
+
+export function BrandMark({ size }: { size: number }): ReactNode {
+  return <Image aria-hidden source={markImage} style={{ width: size, height: size }} />;
+}
