@@ -10,6 +10,8 @@ interface NameSheetProps {
   title: string;
   initialName?: string;
   maxLength: number;
+  /** Returns the reason for refusing an otherwise valid name. */
+  findNameError?: (name: string) => string | undefined;
   /** Receives a trimmed name of 1 to `maxLength` characters. */
   onSubmit: (name: string) => void;
 }
@@ -18,6 +20,7 @@ export function NameSheet({
   title,
   initialName = '',
   maxLength,
+  findNameError,
   onSubmit,
 }: NameSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -26,10 +29,13 @@ export function NameSheet({
 
   function submitName(): void {
     const name = text.trim();
+    const nameError = findNameError?.(name);
     if (name === '') {
       setError(t('common.nameRequired'));
     } else if (name.length > maxLength) {
       setError(t('common.nameTooLong', { maxLength }));
+    } else if (nameError !== undefined) {
+      setError(nameError);
     } else {
       onSubmit(name);
     }

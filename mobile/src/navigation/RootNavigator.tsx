@@ -9,18 +9,23 @@ import { StockAlertsScreen } from '../screens/alerts/StockAlertsScreen';
 import { BrowserScreen } from '../screens/browser/BrowserScreen';
 import { AnalysisImageScreen } from '../screens/analysis/AnalysisImageScreen';
 import { AnalysisResultScreen } from '../screens/analysis/AnalysisResultScreen';
+import { PriceCapSheet } from '../screens/more/PriceCapSheet';
+import { SettingSheet } from '../screens/more/SettingSheet';
 import { MoversFilterSheet } from '../screens/movers/MoversFilterSheet';
 import { NewsScreen } from '../screens/news/NewsScreen';
-import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { RenamePresetSheet, SavePresetSheet } from '../screens/screener/PresetNameSheets';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { StockDetailScreen } from '../screens/stock/StockDetailScreen';
 import { AddToWatchlistSheet } from '../screens/watchlists/AddToWatchlistSheet';
+import { CreateWatchlistSheet } from '../screens/watchlists/CreateWatchlistSheet';
+import { WatchlistOptionsSheet } from '../screens/watchlists/WatchlistOptionsSheet';
+import { WatchlistSearchScreen } from '../screens/watchlists/WatchlistSearchScreen';
 import { useServices } from '../services/ServicesContext';
 import { useSettings } from '../stores/settingsStore';
 import { useTheme } from '../theme/ThemeProvider';
 import { createNavigationTheme } from './navigationTheme';
+import { OnboardingStack } from './OnboardingStack';
 import type { RootStackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -42,6 +47,7 @@ export function RootNavigator(): ReactNode {
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Search" component={SearchScreen} />
+            <Stack.Screen name="WatchlistSearch" component={WatchlistSearchScreen} />
             <Stack.Screen name="AnalysisResult" component={AnalysisResultScreen} />
             <Stack.Screen name="AnalysisImage" component={AnalysisImageScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
@@ -57,10 +63,14 @@ export function RootNavigator(): ReactNode {
               <Stack.Screen name="SavePreset" component={SavePresetSheet} />
               <Stack.Screen name="RenamePreset" component={RenamePresetSheet} />
               <Stack.Screen name="AddToWatchlist" component={AddToWatchlistSheet} />
+              <Stack.Screen name="CreateWatchlist" component={CreateWatchlistSheet} />
+              <Stack.Screen name="WatchlistOptions" component={WatchlistOptionsSheet} />
+              <Stack.Screen name="Setting" component={SettingSheet} />
+              <Stack.Screen name="PriceCap" component={PriceCapSheet} />
             </Stack.Group>
           </>
         ) : (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <Stack.Screen name="Onboarding" component={OnboardingStack} />
         )}
       </Stack.Navigator>
     </NavigationContainer>

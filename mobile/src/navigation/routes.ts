@@ -8,7 +8,14 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Quote } from '../api/types';
 import type { PriceAlertType } from '../domain/alert';
 import type { ListFilterName, ScreenerFilter } from '../domain/screenerFilter';
+import type { ChoiceSettingName } from '../domain/settings';
 import type { ScreenerPreset } from '../stores/presetStore';
+
+export type OnboardingStackParams = {
+  Welcome: undefined;
+  TraderProfile: undefined;
+  RiskConsent: undefined;
+};
 
 export type MoversStackParams = {
   Movers: undefined;
@@ -23,6 +30,7 @@ export type ScreenerStackParams = {
 
 export type WatchlistsStackParams = {
   Watchlists: undefined;
+  Watchlist: { watchlistId: string };
 };
 
 export type AnalysisStackParams = {
@@ -32,6 +40,9 @@ export type AnalysisStackParams = {
 
 export type MoreStackParams = {
   More: undefined;
+  Glossary: undefined;
+  RiskNotice: undefined;
+  Privacy: undefined;
 };
 
 export type TabParams = {
@@ -57,6 +68,12 @@ export type RootStackParams = {
   StockDetail: { symbol: string };
 
   AddToWatchlist: { symbol: string };
+  CreateWatchlist: undefined;
+  WatchlistOptions: { watchlistId: string };
+  WatchlistSearch: { watchlistId: string };
+
+  Setting: { name: ChoiceSettingName };
+  PriceCap: undefined;
 
   Alerts: undefined;
   StockAlerts: { symbol: string };
@@ -79,6 +96,13 @@ export type TabScreenProps<
 > = CompositeScreenProps<
   NativeStackScreenProps<Params, Name>,
   NativeStackScreenProps<RootStackParams>
+>;
+
+export type OnboardingScreenProps = NativeStackScreenProps<OnboardingStackParams>;
+
+export type WatchlistsScreenProps<Name extends keyof WatchlistsStackParams> = TabScreenProps<
+  WatchlistsStackParams,
+  Name
 >;
 
 export type ScreenerScreenProps<Name extends keyof ScreenerStackParams> = TabScreenProps<

@@ -10,6 +10,7 @@ import { discardWrites } from './persistence/writeQueue';
 import { presetRunStore } from './presetRunStore';
 import { presetStore } from './presetStore';
 import { settingsStore } from './settingsStore';
+import { watchlistStore } from './watchlistStore';
 import { uploadConsentStore } from './uploadConsentStore';
 import { usageStore } from './usageStore';
 
@@ -23,6 +24,7 @@ const PERSISTED_STORES: PersistedStore[] = [
   settingsStore,
   uploadConsentStore,
   usageStore,
+  watchlistStore,
 ];
 
 /** Rejects when storage cannot be read. Nothing may write to a store before it resolves. */

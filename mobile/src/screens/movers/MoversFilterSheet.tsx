@@ -7,6 +7,7 @@ import { Field } from '../../components/Field';
 import { NumberInput } from '../../components/NumberInput';
 import { Sheet } from '../../components/Sheet';
 import { useNumberField } from '../../components/useNumberField';
+import { MAX_PRICE_RULE } from '../../domain/settings';
 import type { RootScreenProps } from '../../navigation/routes';
 import { moversFilterStore } from '../../stores/moversFilterStore';
 import { settingsStore, useSettings } from '../../stores/settingsStore';
@@ -17,7 +18,7 @@ export function MoversFilterSheet({ navigation }: RootScreenProps<'MoversFilter'
   const filter = useStore(moversFilterStore);
   const maxPrice = useSettings((settings) => settings.defaultMaxPrice);
   const [country, setCountry] = useState(filter.country);
-  const priceField = useNumberField(maxPrice, { kind: 'decimal', range: 'positive' });
+  const priceField = useNumberField(maxPrice, MAX_PRICE_RULE);
   const volumeField = useNumberField(filter.minDollarVolume, { kind: 'quantity', isInteger: true });
 
   function applyFilter(): void {
