@@ -15,7 +15,12 @@ export function getExchangeLabel(exchangeCode: string): string {
 
 /** The provider can add names at any time, so one without a translation is shown as it came. */
 function translateName(key: string, defaultValue: string, t: TFunction): string {
-  return t(`market.${key}`, { defaultValue, nsSeparator: false });
+  return t(`market.${key}`, { defaultValue });
+}
+
+/** Providers differ in punctuation: `Banks - Regional` and `Banks—Regional` share one key. */
+function convertToKey(name: string): string {
+  return name.replace(/\W/g, '');
 }
 
 export function getExchangeName(exchange: Exchange, t: TFunction): string {
@@ -27,9 +32,9 @@ export function getCountryName(countryCode: string, t: TFunction): string {
 }
 
 export function getSectorName(sector: string, t: TFunction): string {
-  return translateName(`sectors.${sector}`, sector, t);
+  return translateName(`sectors.${convertToKey(sector)}`, sector, t);
 }
 
 export function getIndustryName(industry: string, t: TFunction): string {
-  return translateName(`industries.${industry}`, industry, t);
+  return translateName(`industries.${convertToKey(industry)}`, industry, t);
 }

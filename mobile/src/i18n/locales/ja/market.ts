@@ -1,4 +1,6 @@
-import type { Translation } from '../../Translation';
-import type { market as english } from '../en/market';
+import { countries } from './countries';
+import { exchanges } from './exchanges';
+import { industries } from './industries';
+import { sectors } from './sectors';
 
-export const market: Translation<typeof english> = {};
+export const market = { countries, exchanges, industries, sectors };

@@ -1,0 +1,31 @@
+import type { Translation } from '../../Translation';
+import type { sectors as english } from '../en/sectors';
+
+export const sectors: Translation<typeof english> = {
+  BasicIndustries: '素材産業',
+  BasicMaterials: '素材',
+  CapitalGoods: '資本財',
+  CommunicationServices: '通信サービス',
+  ConsumerCyclical: '一般消費財',
+  ConsumerDefensive: '生活必需品',
+  ConsumerDiscretionary: '一般消費財・サービス',
+  ConsumerDurables: '耐久消費財',
+  ConsumerGoods: '消費財',
+  ConsumerNonDurables: '非耐久消費財',
+  ConsumerServices: '消費者サービス',
+  ConsumerStaples: '生活必需品',
+  Energy: 'エネルギー',
+  Finance: '金融',
+  FinancialServices: '金融サービス',
+  HealthCare: '医療',
+  Healthcare: 'ヘルスケア',
+  Industrials: '資本財・サービス',
+  Miscellaneous: 'その他',
+  PublicUtilities: '電力・ガス・水道',
+  RealEstate: '不動産',
+  Services: 'サービス',
+  Technology: 'テクノロジー',
+  Telecommunications: '電気通信',
+  Transportation: '運輸',
+  Utilities: '公益事業',
+};

@@ -1,0 +1,31 @@
+import type { Translation } from '../../Translation';
+import type { sectors as english } from '../en/sectors';
+
+export const sectors: Translation<typeof english> = {
+  BasicIndustries: '基础工业',
+  BasicMaterials: '基础材料',
+  CapitalGoods: '资本品',
+  CommunicationServices: '通信服务',
+  ConsumerCyclical: '周期性消费',
+  ConsumerDefensive: '防御性消费',
+  ConsumerDiscretionary: '可选消费',
+  ConsumerDurables: '耐用消费品',
+  ConsumerGoods: '消费品',
+  ConsumerNonDurables: '非耐用消费品',
+  ConsumerServices: '消费者服务',
+  ConsumerStaples: '必需消费',
+  Energy: '能源',
+  Finance: '金融',
+  FinancialServices: '金融服务',
+  HealthCare: '医疗卫生',
+  Healthcare: '医疗保健',
+  Industrials: '工业',
+  Miscellaneous: '其他',
+  PublicUtilities: '公共事业',
+  RealEstate: '房地产',
+  Services: '服务业',
+  Technology: '科技',
+  Telecommunications: '电信',
+  Transportation: '交通运输',
+  Utilities: '公用事业',
+};

@@ -1,0 +1,31 @@
+import type { Translation } from '../../Translation';
+import type { sectors as english } from '../en/sectors';
+
+export const sectors: Translation<typeof english> = {
+  BasicIndustries: '基礎工業',
+  BasicMaterials: '原物料',
+  CapitalGoods: '資本財',
+  CommunicationServices: '通訊服務',
+  ConsumerCyclical: '景氣循環消費',
+  ConsumerDefensive: '防禦型消費',
+  ConsumerDiscretionary: '非必需消費',
+  ConsumerDurables: '耐久財',
+  ConsumerGoods: '消費品',
+  ConsumerNonDurables: '非耐久財',
+  ConsumerServices: '消費者服務',
+  ConsumerStaples: '民生必需消費',
+  Energy: '能源',
+  Finance: '金融',
+  FinancialServices: '金融服務',
+  HealthCare: '醫療照護',
+  Healthcare: '醫療保健',
+  Industrials: '工業',
+  Miscellaneous: '其他',
+  PublicUtilities: '公共事業',
+  RealEstate: '不動產',
+  Services: '服務業',
+  Technology: '科技',
+  Telecommunications: '電信',
+  Transportation: '運輸',
+  Utilities: '公用事業',
+};
