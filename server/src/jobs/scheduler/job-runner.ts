@@ -38,12 +38,12 @@ export async function findDueJobs(
     .filter(({ job, state }) => isDue(job.schedule(now, calendar), state, now));
 }
 
-/** Records the outcome and does not reject for a failure, so one job never affects another. */
+/** Records the outcome, and resolves to whether the job succeeded. */
 export async function runJob(
   dependencies: JobDependencies,
   { job, state }: DueJob,
   signal: AbortSignal,
-): Promise<void> {
+): Promise<boolean> {
   const { database, clock } = dependencies;
   const { name, isRetried = true } = job;
   const logger = dependencies.logger.child({ job: name });
@@ -55,7 +55,7 @@ export async function runJob(
   } catch (error) {
     if (signal.aborted) {
       logger.info('Job interrupted');
-      return;
+      return false;
     }
     const failureCount = (state?.failureCount ?? 0) + 1;
     const retryDelayMs = isRetried ? getRetryDelayMs(error, failureCount) : null;
@@ -70,7 +70,7 @@ export async function runJob(
       lastError,
       retryAt,
     });
-    return;
+    return false;
   }
 
   logger.info({ durationMs: clock.now().getTime() - lastRunAt.getTime() }, 'Job succeeded');
@@ -82,4 +82,5 @@ export async function runJob(
     lastError: null,
     retryAt: null,
   });
+  return true;
 }
