@@ -8,8 +8,8 @@ import type { DailyBar, DateRange } from '../providers/market-data-provider.js';
 import { decodeBars } from './bar-encoding.js';
 import { equalsAny } from './bulk-sql.js';
 import { indexBySymbol, listSymbols } from './collections.js';
-import { createClosedSessionFilter } from './market-context.js';
-import { runMarketTransactions } from './market-transaction.js';
+import { selectClosedBars } from './market-context.js';
+import { runMarketTransactions, type MarketTransaction } from './market-transaction.js';
 import { mergeBars } from './merge-bars.js';
 import { normalizeBars } from './normalize-bars.js';
 import type { StoredStock } from './stored-stocks.js';
@@ -76,19 +76,27 @@ function replaceBars(
  * them. A history that is empty, is truncated or ends before an effective split only counts as
  * fetched, and the stored bars stay.
  */
+export async function replaceHistories(
+  transaction: MarketTransaction,
+  histories: FetchedHistory[],
+): Promise<void> {
+  const historiesBySymbol = indexBySymbol(histories);
+  const today = getMarketDate(transaction.market, transaction.now);
+  await updateStocks(transaction, listSymbols(histories), (stock) => {
+    const fetchedBars = historiesBySymbol.get(stock.listing.symbol)?.bars ?? [];
+    const bars = replaceBars(
+      stock,
+      normalizeBars(selectClosedBars(fetchedBars, transaction)),
+      today,
+    );
+    return { history: { ...stock.history, bars, isBackfilled: true } };
+  });
+}
+
+/** Runs `replaceHistories` for stocks of any markets, in one transaction per market. */
 export async function storeDailyBars(
   dependencies: CoreDependencies,
   histories: FetchedHistory[],
 ): Promise<void> {
-  const historiesBySymbol = indexBySymbol(histories);
-  await runMarketTransactions(dependencies, histories, async (transaction, marketHistories) => {
-    const isClosedSession = createClosedSessionFilter(transaction);
-    const today = getMarketDate(transaction.market, transaction.now);
-    await updateStocks(transaction, listSymbols(marketHistories), (stock) => {
-      const { history } = stock;
-      const fetchedBars = historiesBySymbol.get(history.symbol)?.bars ?? [];
-      const bars = replaceBars(stock, normalizeBars(fetchedBars.filter(isClosedSession)), today);
-      return { history: { ...history, bars, isBackfilled: true } };
-    });
-  });
+  await runMarketTransactions(dependencies, histories, replaceHistories);
 }

@@ -3,12 +3,10 @@ import type { EndOfDayBar } from '../providers/market-data-provider.js';
 import { decodeBars } from './bar-encoding.js';
 import { indexBySymbol } from './collections.js';
 import { advanceExchangeSessions } from './exchange-sessions.js';
-import { loadLatestSessionDates } from './load-status.js';
 import { selectMarketCap } from './market-caps.js';
-import { createClosedSessionFilter, type MarketContext } from './market-context.js';
+import { selectClosedBars, type MarketContext } from './market-context.js';
 import { runMarketTransaction } from './market-transaction.js';
 import { mergeBars } from './merge-bars.js';
-import { isPositive } from './normalize-bars.js';
 import { loadMarketSymbols, type StoredStock } from './stored-stocks.js';
 import { updateStocks, type StockChanges } from './update-stocks.js';
 
@@ -29,13 +27,9 @@ export async function storeEndOfDayBars(
   bars: EndOfDayBar[],
 ): Promise<void> {
   await runMarketTransaction(dependencies, market, async (transaction) => {
-    const isClosedSession = createClosedSessionFilter(transaction);
-    const validBars = bars.filter((bar) => isPositive(bar.close) && isClosedSession(bar));
-    await advanceExchangeSessions(transaction, validBars);
-    const latestSessionDates = await loadLatestSessionDates(transaction.database);
     const symbols = await loadMarketSymbols(transaction.database, market);
-    const barsBySymbol = indexBySymbol(validBars);
-    await updateStocks({ ...transaction, latestSessionDates }, symbols, (stock) => {
+    const barsBySymbol = indexBySymbol(selectClosedBars(bars, transaction));
+    await updateStocks(await advanceExchangeSessions(transaction, bars), symbols, (stock) => {
       const bar = barsBySymbol.get(stock.listing.symbol);
       return bar ? applyBar(stock, bar, transaction) : {};
     });

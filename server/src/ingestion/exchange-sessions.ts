@@ -3,6 +3,8 @@ import { eq } from 'drizzle-orm';
 import { addDays } from '../exchanges/local-time.js';
 import type { EndOfDayBar } from '../providers/market-data-provider.js';
 import { groupBy, indexBySymbol } from './collections.js';
+import { loadLatestSessionDates } from './load-status.js';
+import { selectClosedBars } from './market-context.js';
 import type { MarketTransaction } from './market-transaction.js';
 import { exchangeSessions, listings } from './tables.js';
 import { isTruncated } from './truncation.js';
@@ -31,12 +33,16 @@ function canReplaceSession(stored: ExchangeSession, loaded: ExchangeSession): bo
   return isComplete && loaded.latestSessionDate >= stored.latestSessionDate;
 }
 
-/** Advances the latest session of each exchange that `bars` covers completely. */
+/**
+ * Advances the latest session of each exchange that `bars` covers completely. Returns `transaction`
+ * with the new dates, with which the caller must derive every quote of the market again.
+ */
 export async function advanceExchangeSessions(
-  { database, market }: MarketTransaction,
+  transaction: MarketTransaction,
   bars: EndOfDayBar[],
-): Promise<void> {
-  const barsBySymbol = indexBySymbol(bars);
+): Promise<MarketTransaction> {
+  const { database, market } = transaction;
+  const barsBySymbol = indexBySymbol(selectClosedBars(bars, transaction));
   const storedSessions = await database.select().from(exchangeSessions);
   const marketListings = await database
     .select({ symbol: listings.symbol, exchange: listings.exchange })
@@ -53,4 +59,5 @@ export async function advanceExchangeSessions(
         .onConflictDoUpdate({ target: exchangeSessions.exchange, set: loaded });
     }
   }
+  return { ...transaction, latestSessionDates: await loadLatestSessionDates(database) };
 }

@@ -6,8 +6,8 @@ import type { EndOfDayBar, MarketDataProvider } from '../providers/market-data-p
 import { vacuumQuotes } from '../quotes/maintenance.js';
 import { recomputeSignalStatistics } from '../signal-statistics/recompute.js';
 import { runConcurrently } from './concurrency.js';
-import { getHistoryRange, storeDailyBars } from './daily-bars.js';
-import { storeEndOfDayBars } from './end-of-day.js';
+import { getHistoryRange, replaceHistories } from './daily-bars.js';
+import { advanceExchangeSessions } from './exchange-sessions.js';
 import { findListingCurrencies, storeFxRates } from './fx-rates.js';
 import { storeListings } from './listings.js';
 import {
@@ -15,6 +15,7 @@ import {
   loadLatestSessionDates,
   markInitialLoadComplete,
 } from './load-status.js';
+import { runMarketTransaction, type MarketTransaction } from './market-transaction.js';
 import { storeCompanyProfiles } from './profiles.js';
 import { storeSymbolRenames } from './renames.js';
 import { storeSplits } from './splits.js';
@@ -60,12 +61,11 @@ async function loadReferenceData(
 }
 
 async function loadHistories(
-  dependencies: CoreDependencies,
+  transaction: MarketTransaction,
   provider: MarketDataProvider,
-  market: string,
 ): Promise<void> {
-  const range = getHistoryRange(dependencies.clock.now());
-  const marketSymbols = await loadMarketSymbols(dependencies.database, market);
+  const range = getHistoryRange(transaction.now);
+  const marketSymbols = await loadMarketSymbols(transaction.database, transaction.market);
   for (const symbols of splitIntoBatches(marketSymbols, STOCKS_PER_BATCH)) {
     const histories = await Promise.all(
       symbols.map(async (symbol) => ({
@@ -73,7 +73,7 @@ async function loadHistories(
         bars: await provider.fetchDailyBars(symbol, range),
       })),
     );
-    await storeDailyBars(dependencies, histories);
+    await replaceHistories(transaction, histories);
   }
 }
 
@@ -91,10 +91,11 @@ export async function loadMarkets(
     return;
   }
   await loadReferenceData(dependencies, provider, [...barsByMarket.keys()]);
-  await runConcurrently([...barsByMarket], async ([market, bars]) => {
-    await loadHistories(dependencies, provider, market);
-    await storeEndOfDayBars(dependencies, market, bars);
-  });
+  await runConcurrently([...barsByMarket], ([market, bars]) =>
+    runMarketTransaction(dependencies, market, async (transaction) => {
+      await loadHistories(await advanceExchangeSessions(transaction, bars), provider);
+    }),
+  );
   await vacuumQuotes(dependencies.database);
   await recomputeSignalStatistics(dependencies);
   await markInitialLoadComplete(dependencies.database);

@@ -1,5 +1,8 @@
+import { addDays } from '../exchanges/local-time.js';
 import { getMarketDate, type TradingCalendar } from '../exchanges/trading-calendar.js';
+import type { DailyBar } from '../providers/market-data-provider.js';
 import type { MediaActivity } from '../risk/media-activity.js';
+import { isPositive } from './normalize-bars.js';
 import type { FxTable } from './usd-conversion.js';
 
 /** What the quotes of one market depend on, besides each stock's own data. */
@@ -27,15 +30,14 @@ export function getFirstSessionDate(
 }
 
 /**
- * Returns a filter that rejects the bars of a session in progress or in the future. It ignores
- * holidays, because providers list some on which the market trades.
+ * Returns the bars that have a positive close and whose session has ended. It ignores holidays,
+ * because providers list some on which the market trades.
  */
-export function createClosedSessionFilter({
-  market,
-  now,
-  calendar,
-}: MarketContext): (bar: { date: string }) => boolean {
+export function selectClosedBars<Bar extends DailyBar>(
+  bars: Bar[],
+  { market, now, calendar }: MarketContext,
+): Bar[] {
   const today = getMarketDate(market, now);
-  const hasClosedToday = now >= calendar.getCloseTime(market, today);
-  return ({ date }) => date < today || (date === today && hasClosedToday);
+  const lastDate = now >= calendar.getCloseTime(market, today) ? today : addDays(today, -1);
+  return bars.filter(({ date, close }) => date <= lastDate && isPositive(close));
 }
