@@ -6,7 +6,7 @@ export const PRICE_INDICATORS = ['ma', 'ema', 'bollinger', 'vwap'] as const;
 export const PANE_INDICATORS = ['volume', 'rsi', 'macd'] as const;
 export const PRESET_LAYOUT_NAMES = ['price', 'priceAndVolume', 'trend', 'momentum'] as const;
 
-const INDICATORS = [...PRICE_INDICATORS, ...PANE_INDICATORS] as const;
+export const INDICATORS = [...PRICE_INDICATORS, ...PANE_INDICATORS] as const;
 
 export type ChartType = (typeof CHART_TYPES)[number];
 export type Indicator = (typeof INDICATORS)[number];

@@ -1,1 +1,47 @@
-export const signal = {};
+export const signal = {
+  title: 'Signal',
+  score: 'Score {{score}}',
+  ratings: {
+    strongBuy: 'Strong buy',
+    buy: 'Buy',
+    hold: 'Hold',
+    sell: 'Sell',
+    strongSell: 'Strong sell',
+  },
+  noRating: 'No rating',
+  noRatingReasons: {
+    shortHistory: 'A rating needs 50 trading days of prices, and this stock has fewer.',
+    flatPrice: 'The price hasn’t moved in 15 trading days, so there is no RSI.',
+    unverifiedGap: 'The latest price jump is unverified, so the indicators would mislead.',
+  },
+  rsi: {
+    label: 'RSI',
+    positive: 'Oversold',
+    neutral: 'Neutral',
+    negative: 'Overbought',
+    explanation: 'Under 30 after a fast fall, over 70 after a fast rise.',
+  },
+  sma: {
+    label: '50-day average',
+    positive: 'Above',
+    neutral: 'Level',
+    negative: 'Below',
+    explanation: 'A price above its average suggests an upward trend.',
+  },
+  macd: {
+    label: 'MACD',
+    positive: 'Above signal line',
+    neutral: 'On signal line',
+    negative: 'Below signal line',
+    explanation: 'Above its signal line, momentum is improving.',
+  },
+  analysts: 'Analysts',
+  analystCount: 'Analysts ({{analystCount}})',
+  targetPrice: 'Average target {{price}}',
+  noCoverage: 'No coverage',
+  unavailable: 'Unavailable',
+  consensusFailure: 'Analysts’ views didn’t load, so they aren’t counted.',
+  trackRecord:
+    'Stocks up to $5 with these readings were higher a week later {{gainPct}}% of the time ({{sampleCount}} cases), against {{baselinePct}}% for all such stocks.',
+  notAdvice: 'Not financial advice',
+};

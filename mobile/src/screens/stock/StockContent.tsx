@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useRiskReport } from '../../api/stockQueries';
+import type { Quote } from '../../api/types';
+import { useIsOnline } from '../../api/useIsOnline';
+import { Button } from '../../components/Button';
+import { ScrollContent } from '../../components/ScrollContent';
+import { useRefreshControl } from '../../components/useRefreshControl';
+import { STYLE_DEFAULTS } from '../../domain/settings';
+import { useSettings } from '../../stores/settingsStore';
+import { useAnalyseChart } from '../analysis/useAnalyseChart';
+import { StockNewsSection } from '../news/StockNewsSection';
+import { ChartPanel } from './chart/ChartPanel';
+import { useChart } from './chart/useChart';
+import { KeyFiguresCard } from './KeyFiguresCard';
+import { QuoteHeader } from './QuoteHeader';
+import { RiskCard } from './risk/RiskCard';
+import { SignalCard } from './signal/SignalCard';
+import { StatTiles } from './StatTiles';
+
+interface StockContentProps {
+  quote: Quote;
+  onRefresh: () => Promise<void>;
+}
+
+export function StockContent({ quote, onRefresh }: StockContentProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const initialRange = useSettings((settings) => STYLE_DEFAULTS[settings.style].chartRange);
+  const refreshControl = useRefreshControl(onRefresh);
+  const riskReport = useRiskReport(quote.symbol);
+  const chart = useChart(quote, initialRange);
+  const analyseChart = useAnalyseChart();
+
+  return (
+    <>
+      <ScrollContent
+        testID="stockContent"
+        refreshControl={refreshControl}
+        scrollEnabled={!chart.page.hasActiveGesture}
+        contentContainerClassName="gap-2.5 px-4 pb-2"
+      >
+        <QuoteHeader quote={quote} />
+        <ChartPanel symbol={quote.symbol} chart={chart} />
+        <StatTiles quote={quote} />
+        <SignalCard quote={quote} />
+        <RiskCard report={riskReport} currency={quote.currency} />
+        <KeyFiguresCard quote={quote} riskReport={riskReport.data} />
+        <StockNewsSection symbol={quote.symbol} />
+      </ScrollContent>
+      <View className="px-4 py-3">
+        <Button
+          label={t('stock.analyseChart')}
+          isDisabled={!isOnline || !chart.page.isRendered}
+          onPress={() =>
+            chart.page.captureImage(
+              (imageUri) => void analyseChart({ imageUri, symbol: quote.symbol }),
+            )
+          }
+        />
+      </View>
+    </>
+  );
+}
