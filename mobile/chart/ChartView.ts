@@ -2,7 +2,7 @@ import { init, type Chart, type Coordinate, type Period } from 'klinecharts';
 
 import { formatCompactNumber } from '../src/format/number';
 import { getPriceDecimalCount } from '../src/format/price';
-import { formatAxisTime } from './axes';
+import { formatAxisTime, removeFutureTicks } from './axes';
 import { convertToBars } from './bars';
 import { PRICE_PANE_ID, renderPanes, resizePanes } from './indicators/panes';
 import type { ChartContent } from './messages';
@@ -23,6 +23,7 @@ const RIGHT_MARGIN = 6;
 export class ChartView {
   readonly chart: Chart;
   private content: ChartContent | undefined;
+  private fittedViewportKey = '';
 
   constructor(container: HTMLElement) {
     const chart = init(container, {
@@ -46,8 +47,6 @@ export class ChartView {
   setContent(content: ChartContent): void {
     const { chart } = this;
     const { series, language, colors } = content;
-    const isSameViewport =
-      content.range === this.content?.range && series.interval === this.content.series.interval;
     const lastPrice = series.items.at(-1)?.close ?? 0;
     const bars = convertToBars(content);
     const previousLastBarX = this.getLastBarX();
@@ -63,14 +62,12 @@ export class ChartView {
     chart.setDataLoader({ getBars: ({ callback }) => callback(bars) });
     chart.setSymbol({ ticker: '', pricePrecision: getPriceDecimalCount(lastPrice) });
     chart.setPeriod(PERIODS[series.interval]);
+    chart.overrideXAxis({
+      createTicks: ({ defaultTicks }) => removeFutureTicks(defaultTicks, bars),
+    });
     renderPanes(chart, content, lastPrice);
-
-    if (isSameViewport) {
-      resizePanes(chart, content.layout, window.innerHeight);
-      chart.scrollByDistance(previousLastBarX - this.getLastBarX());
-    } else {
-      this.fitToWindow();
-    }
+    chart.scrollByDistance(previousLastBarX - this.getLastBarX());
+    this.fitToWindow();
   }
 
   /** Returns a PNG data URI of the chart as the user sees it. */
@@ -83,7 +80,10 @@ export class ChartView {
     return (this.chart.convertToPixel({ dataIndex }) as Coordinate).x;
   }
 
-  /** Sizes the panes, and zooms to the bars of the range. The warm-up bars lie to their left. */
+  /**
+   * Sizes the panes. After a change of range or width, it also zooms to the bars of the range,
+   * which leaves the warm-up bars off the left edge. Otherwise the user's pan and zoom stay.
+   */
   private fitToWindow(): void {
     const { chart, content } = this;
     if (!content) {
@@ -91,6 +91,12 @@ export class ChartView {
     }
     resizePanes(chart, content.layout, window.innerHeight);
     chart.resize();
+
+    const viewportKey = [content.range, content.series.interval, window.innerWidth].join();
+    if (viewportKey === this.fittedViewportKey) {
+      return;
+    }
+    this.fittedViewportKey = viewportKey;
     // The width of the plot is known once klinecharts has measured the new axis labels.
     requestAnimationFrame(() => {
       const plotWidth = chart.getSize(PRICE_PANE_ID, 'main')?.width ?? 0;

@@ -1,4 +1,4 @@
-import type { AxisTick, FormatDateParams } from 'klinecharts';
+import type { AxisTick, FormatDateParams, KLineData } from 'klinecharts';
 
 import type { Language } from '../src/domain/language';
 import { formatClockTime, formatDate } from '../src/format/date';
@@ -47,6 +47,11 @@ export function createPriceTicks(range: ValueRange, height: number, lastPrice: n
     }
   }
   return ticks;
+}
+
+/** klinecharts also labels the space after the last bar, with times when the market is closed. */
+export function removeFutureTicks(ticks: AxisTick[], bars: KLineData[]): AxisTick[] {
+  return ticks.filter(({ value }) => Number(value) <= (bars.at(-1)?.timestamp ?? 0));
 }
 
 /** Formats the parts of a time that klinecharts asks for in `template`, such as `MM-DD HH:mm`. */

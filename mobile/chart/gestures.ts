@@ -1,4 +1,4 @@
-import type { Coordinate } from 'klinecharts';
+import type { Chart, Coordinate } from 'klinecharts';
 
 import type { DrawingEditor } from './drawing/DrawingEditor';
 import { getDistance } from './drawing/geometry';
@@ -35,6 +35,7 @@ function classifyDrag(downEvent: PointerEvent, moveEvent: PointerEvent): Gesture
  * the screen must not scroll.
  */
 export function routeGestures(
+  chart: Chart,
   editor: DrawingEditor,
   onActiveChange: (isActive: boolean) => void,
 ): void {
@@ -43,6 +44,7 @@ export function routeGestures(
 
   function assignOwner(newOwner: GestureOwner | null): void {
     owner = newOwner;
+    chart.setScrollEnabled(owner !== 'screen');
     if (owner === 'editor' || owner === 'chart') {
       onActiveChange(true);
     }
@@ -83,7 +85,8 @@ export function routeGestures(
     if (owner === 'editor') {
       event.preventDefault();
     }
-    if (owner === 'editor' || owner === 'screen') {
+    // klinecharts would cancel the scroll. It gets the later moves, or it would report a tap.
+    if (owner === 'editor' || (owner === 'screen' && event.cancelable)) {
       event.stopPropagation();
     }
   }

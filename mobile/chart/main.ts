@@ -14,7 +14,7 @@ const editor = new DrawingEditor({
   onEdit: (edit) => sendEvent({ type: 'drawingsEdited', edit }),
 });
 
-routeGestures(editor, (isActive) => sendEvent({ type: 'gestureChanged', isActive }));
+routeGestures(view.chart, editor, (isActive) => sendEvent({ type: 'gestureChanged', isActive }));
 
 subscribeToCommands((command) => {
   switch (command.type) {

@@ -84,7 +84,8 @@ export function createStyles(content: ChartContent): DeepPartial<Styles> {
     grid: { horizontal: { style: 'solid', color: colors.border }, vertical: { show: false } },
     xAxis: axis,
     yAxis: axis,
-    separator: { size: 0 },
+    // klinecharts cannot capture an image of a chart whose separators have a size of 0.
+    separator: { color: colors.background },
     crosshair: { horizontal: crosshair, vertical: crosshair },
     indicator: {
       bars: [

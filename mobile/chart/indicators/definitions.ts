@@ -13,7 +13,8 @@ import {
 /** MACD is a difference between prices, so it needs more decimals than they do. */
 const MACD_EXTRA_DECIMAL_COUNT = 2;
 
-registerIndicator({ name: 'RSI', calc: calculateRsi, precision: 1, minValue: 0, maxValue: 100 });
+// The axis spans at least these values, so that it shows the oversold and overbought levels.
+registerIndicator({ name: 'RSI', calc: calculateRsi, precision: 1, minValue: 15, maxValue: 85 });
 registerIndicator({ name: 'MACD', calc: calculateMacd });
 registerIndicator({ name: 'VWAP', calc: calculateVwap, series: 'price' });
 

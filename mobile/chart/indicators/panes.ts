@@ -17,6 +17,7 @@ export const PRICE_PANE_ID = 'candle_pane';
 
 const LEGEND_ROW_HEIGHT = 18;
 const PRICE_PANE_PADDING = 14;
+const MAX_PANE_SCALE = 1.25;
 
 /** The labelled values of each pane's axis, and the space around its plot in pixels. */
 const PANE_AXES = {
@@ -64,7 +65,7 @@ export function renderPanes(chart: Chart, content: ChartContent, lastPrice: numb
 
 /** Shares `chartHeight` among the panes. The price pane takes what the others leave. */
 export function resizePanes(chart: Chart, layout: ChartLayout, chartHeight: number): void {
-  const scale = chartHeight / getChartHeight(layout);
+  const scale = Math.min(chartHeight / getChartHeight(layout), MAX_PANE_SCALE);
   for (const id of PANE_INDICATORS) {
     chart.setPaneOptions({ id, height: Math.round(PANE_HEIGHTS[id] * scale) });
   }

@@ -26,7 +26,7 @@ export const PRESET_INDICATORS: Record<PresetLayoutName, Indicator[]> = {
   momentum: ['volume', 'rsi', 'macd'],
 };
 
-/** In points on Stock Detail. The full-screen chart keeps these proportions. */
+/** In points on Stock Detail. `price` includes the time axis. */
 export const PANE_HEIGHTS = { price: 180, volume: 40, rsi: 84, macd: 84 };
 
 export function getChartHeight({ indicators }: ChartLayout): number {

@@ -7,7 +7,6 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { useExplanation } from '../../components/useExplanation';
 import { getFloatRotation } from '../../domain/floatRotation';
-import { getYearRange } from '../../domain/yearRange';
 import {
   formatCompactNumber,
   formatCompactUsd,
@@ -25,11 +24,11 @@ interface KeyFiguresCardProps {
   riskReport: RiskReport | undefined;
 }
 
-function formatPriceRange(low: number | null, high: number | null, currency: string): string {
-  if (low === null || high === null) {
+function formatDayRange({ dayLow, dayHigh, currency }: Quote): string {
+  if (dayLow === null || dayHigh === null) {
     return MISSING_VALUE;
   }
-  return `${formatCurrencyPrice(low, currency)} – ${formatCurrencyPrice(high, currency)}`;
+  return `${formatCurrencyPrice(dayLow, currency)} – ${formatCurrencyPrice(dayHigh, currency)}`;
 }
 
 export function KeyFiguresCard({ quote, riskReport }: KeyFiguresCardProps): ReactNode {
@@ -37,15 +36,10 @@ export function KeyFiguresCard({ quote, riskReport }: KeyFiguresCardProps): Reac
   const language = useLanguage();
   const explanation = useExplanation();
   const { currency, sector, industry } = quote;
-  const yearRange = getYearRange(quote);
   const floatShares = riskReport?.floatShares ?? null;
 
   const figures = [
-    {
-      label: t('stock.yearRange'),
-      value: formatPriceRange(yearRange?.low ?? null, yearRange?.high ?? null, currency),
-    },
-    { label: t('stock.dayRange'), value: formatPriceRange(quote.dayLow, quote.dayHigh, currency) },
+    { label: t('stock.dayRange'), value: formatDayRange(quote) },
     { label: t('stock.open'), value: formatCurrencyPrice(quote.open, currency) },
     { label: t('stock.previousClose'), value: formatCurrencyPrice(quote.previousClose, currency) },
     { label: t('stock.averageVolume'), value: formatCompactNumber(quote.avgVolume20, language) },

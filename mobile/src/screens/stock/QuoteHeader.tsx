@@ -11,8 +11,9 @@ import { formatChangePct } from '../../format/number';
 import { formatCurrencyPrice } from '../../format/price';
 import { useLanguage } from '../../stores/settingsStore';
 import { getDirectionColor } from '../../theme/tokens';
+import { YearRangeRow } from './YearRangeRow';
 
-/** The price, its change and its age, and the reason for a missing change. */
+/** The price with its change, age and 52-week range, and the reason for a missing change. */
 export function QuoteHeader({ quote }: { quote: Quote }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -27,6 +28,7 @@ export function QuoteHeader({ quote }: { quote: Quote }): ReactNode {
         </AppText>
         <DataAge quotes={[quote]} />
       </View>
+      <YearRangeRow quote={quote} />
       {lastTradeDate !== null && (
         <AppText variant="caption" color="warning">
           {t('stock.lastTrade', { date: formatDate(lastTradeDate, language) })}

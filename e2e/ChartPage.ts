@@ -1,0 +1,109 @@
+import { expect, type Page } from '@playwright/test';
+
+import { openApp } from './openApp';
+
+const DRAG_STEP_COUNT = 10;
+
+/** The `highlight` token of the dark theme, in which drawings are painted. */
+const DRAWING_RGB = [124, 156, 255];
+
+/** Runs in the browser. Keeps the text of each canvas's latest frame in its `paintedTexts`. */
+function recordCanvasText() {
+  const { clearRect, fillText } = CanvasRenderingContext2D.prototype;
+  Object.assign(CanvasRenderingContext2D.prototype, {
+    clearRect(...args) {
+      this.canvas.paintedTexts = [];
+      clearRect.apply(this, args);
+    },
+    fillText(...args) {
+      this.canvas.paintedTexts?.push(args[0]);
+      fillText.apply(this, args);
+    },
+  });
+}
+
+/** Runs in the browser. Returns true when a canvas has `rgb` within 4 pixels of the point. */
+function hasColorNear(canvases, { x, y, rgb }) {
+  return canvases.some((canvas) => {
+    const { left, top } = canvas.getBoundingClientRect();
+    const area = [x - left - 4, y - top - 4, 8, 8].map((length) => length * devicePixelRatio);
+    const { data } = canvas.getContext('2d').getImageData(...area);
+    return data.some(
+      (_, index) =>
+        index % 4 === 0 &&
+        rgb.every((value, channel) => Math.abs(data[index + channel] - value) < 8),
+    );
+  });
+}
+
+/** The real chart page inside Stock Detail. A point is `[x, y]` from the chart's top left. */
+export class ChartPage {
+  private readonly page: Page;
+
+  private constructor(page: Page) {
+    this.page = page;
+  }
+
+  /** Opens the top gainer. `series` replaces its candles when given. */
+  static async open(page: Page, series?: object) {
+    await page.addInitScript(recordCanvasText);
+    if (series) {
+      await page.route('**/candles?*', (route) => route.fulfill({ json: series }));
+    }
+    await openApp(page, { theme: 'dark', style: 'swing' });
+    await page
+      .getByRole('button', { name: /volume/ })
+      .first()
+      .click();
+    const chart = new ChartPage(page);
+    await chart.waitForPaint();
+    return chart;
+  }
+
+  get body() {
+    return this.page.frameLocator('iframe').locator('body');
+  }
+
+  async waitForPaint() {
+    await expect(this.page.getByRole('img', { name: /^Price chart/ })).toBeVisible();
+    await expect.poll(() => this.getDateLabels()).not.toEqual([]);
+  }
+
+  getTexts() {
+    return this.body
+      .locator('canvas')
+      .evaluateAll((canvases) => canvases.flatMap((canvas) => canvas.paintedTexts ?? []));
+  }
+
+  async getDateLabels() {
+    return (await this.getTexts()).filter((text) => /^\d+ [A-Z][a-z]+|^\d{4}$/.test(text));
+  }
+
+  hasDrawingAt([x, y]) {
+    return this.body.locator('canvas').evaluateAll(hasColorNear, { x, y, rgb: DRAWING_RGB });
+  }
+
+  /** Playwright's own touchscreen can only tap. */
+  async dragByTouch([startX, startY], [endX, endY]) {
+    const box = await this.page.locator('iframe').boundingBox();
+    const client = await this.page.context().newCDPSession(this.page);
+    for (let step = 0; step <= DRAG_STEP_COUNT; step++) {
+      const x = box.x + startX + ((endX - startX) * step) / DRAG_STEP_COUNT;
+      const y = box.y + startY + ((endY - startY) * step) / DRAG_STEP_COUNT;
+      const type = step === 0 ? 'touchStart' : 'touchMove';
+      await client.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
+    }
+    await client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
+  /** Resolves once the page has received the editor state, which follows the render of the app. */
+  async startDrawing() {
+    await this.body.evaluate((body) =>
+      addEventListener('message', ({ data }) => {
+        body.dataset.isEditing ||= JSON.parse(data).state?.isEditing ? 'true' : '';
+      }),
+    );
+    await this.page.getByRole('button', { name: 'Draw', exact: true }).click();
+    await expect(this.body).toHaveAttribute('data-is-editing', 'true');
+  }
+}
