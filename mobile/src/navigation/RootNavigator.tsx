@@ -16,6 +16,9 @@ import { NewsScreen } from '../screens/news/NewsScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { RenamePresetSheet, SavePresetSheet } from '../screens/screener/PresetNameSheets';
 import { SearchScreen } from '../screens/search/SearchScreen';
+import { ChartIndicatorsSheet } from '../screens/stock/chart/ChartIndicatorsSheet';
+import { ChartLayoutSheet } from '../screens/stock/chart/ChartLayoutSheet';
+import { FullScreenChartScreen } from '../screens/stock/chart/FullScreenChartScreen';
 import { StockDetailScreen } from '../screens/stock/StockDetailScreen';
 import { AddToWatchlistSheet } from '../screens/watchlists/AddToWatchlistSheet';
 import { CreateWatchlistSheet } from '../screens/watchlists/CreateWatchlistSheet';
@@ -51,7 +54,11 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="AnalysisResult" component={AnalysisResultScreen} />
             <Stack.Screen name="AnalysisImage" component={AnalysisImageScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
-            <Stack.Screen name="StockDetail" component={StockDetailScreen} />
+            {/* From iOS 26 a swipe anywhere goes back by default, which would take a chart's pan. */}
+            <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+              <Stack.Screen name="StockDetail" component={StockDetailScreen} />
+              <Stack.Screen name="FullScreenChart" component={FullScreenChartScreen} />
+            </Stack.Group>
             <Stack.Screen name="Alerts" component={AlertsScreen} />
             <Stack.Screen name="StockAlerts" component={StockAlertsScreen} />
             <Stack.Screen name="News" component={NewsScreen} />
@@ -60,6 +67,8 @@ export function RootNavigator(): ReactNode {
               <Stack.Screen name="MoversFilter" component={MoversFilterSheet} />
               <Stack.Screen name="PriceAlert" component={PriceAlertSheet} />
               <Stack.Screen name="QuietHours" component={QuietHoursSheet} />
+              <Stack.Screen name="ChartLayout" component={ChartLayoutSheet} />
+              <Stack.Screen name="ChartIndicators" component={ChartIndicatorsSheet} />
               <Stack.Screen name="SavePreset" component={SavePresetSheet} />
               <Stack.Screen name="RenamePreset" component={RenamePresetSheet} />
               <Stack.Screen name="AddToWatchlist" component={AddToWatchlistSheet} />

@@ -7,6 +7,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Quote } from '../api/types';
 import type { PriceAlertType } from '../domain/alert';
+import type { CandleRange } from '../api/stockQueries';
 import type { ListFilterName, ScreenerFilter } from '../domain/screenerFilter';
 import type { ChoiceSettingName } from '../domain/settings';
 import type { ScreenerPreset } from '../stores/presetStore';
@@ -66,6 +67,9 @@ export type RootStackParams = {
   Paywall: undefined;
 
   StockDetail: { symbol: string };
+  FullScreenChart: { symbol: string; range: CandleRange };
+  ChartLayout: undefined;
+  ChartIndicators: undefined;
 
   AddToWatchlist: { symbol: string };
   CreateWatchlist: undefined;

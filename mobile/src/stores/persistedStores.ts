@@ -3,6 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { alertStore } from './alertStore';
 import { analysisStore } from './analysisStore';
 import { entitlementStore } from './entitlementStore';
+import { chartLayoutStore } from './chartLayoutStore';
+import { drawingStore } from './drawingStore';
 import { moversFilterStore } from './moversFilterStore';
 import type { PersistedStore } from './persistence/PersistedStore';
 import { removeKeys } from './persistence/storageKeys';
@@ -18,6 +20,8 @@ const PERSISTED_STORES: PersistedStore[] = [
   alertStore,
   analysisStore,
   entitlementStore,
+  chartLayoutStore,
+  drawingStore,
   moversFilterStore,
   presetRunStore,
   presetStore,
