@@ -6,6 +6,10 @@ import { BrowserRefreshControl } from './BrowserRefreshControl';
 import { BrowserWebView } from './BrowserWebView';
 import { createBrowserImageStore } from './createBrowserImageStore';
 
+/** react-native-web ignores `thumbColor` while a switch is on. */
+const SWITCH_THUMB_STYLE =
+  '<style>div:has(+ input[role=switch]) { background: white !important }</style>';
+
 function subscribeToNetwork(listener: (isOnline: boolean) => void): () => void {
   const abortController = new AbortController();
   for (const eventName of ['online', 'offline']) {
@@ -18,6 +22,7 @@ function subscribeToNetwork(listener: (isOnline: boolean) => void): () => void {
 
 /** Replaces the services that do nothing in the browser preview. */
 export function createBrowserServices(): Partial<Services> {
+  document.head.insertAdjacentHTML('beforeend', SWITCH_THUMB_STYLE);
   // The browser chooses between Chinese and Japanese glyph forms by this attribute.
   i18n.on('languageChanged', (language) => {
     document.documentElement.lang = language;
