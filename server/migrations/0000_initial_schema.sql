@@ -224,10 +224,14 @@ CREATE INDEX "filter_rows_relative_volume_index" ON "filter_rows" USING btree ("
 CREATE INDEX "filter_rows_dollar_volume_index" ON "filter_rows" USING btree ("dollar_volume" DESC NULLS LAST);--> statement-breakpoint
 CREATE INDEX "filter_rows_price_index" ON "filter_rows" USING btree ("price_usd" DESC NULLS LAST);--> statement-breakpoint
 CREATE INDEX "filter_rows_market_cap_index" ON "filter_rows" USING btree ("market_cap" DESC NULLS LAST);--> statement-breakpoint
+CREATE INDEX "filter_rows_volume_index" ON "filter_rows" USING btree ("volume" DESC NULLS LAST);--> statement-breakpoint
+CREATE INDEX "filter_rows_day_range_index" ON "filter_rows" USING btree ("day_range_pct" DESC NULLS LAST);--> statement-breakpoint
+CREATE INDEX "filter_rows_rsi_index" ON "filter_rows" USING btree ("rsi14" DESC NULLS LAST);--> statement-breakpoint
+CREATE INDEX "filter_rows_new_extreme_index" ON "filter_rows" USING btree ("change_pct" DESC NULLS LAST) WHERE is_new_high or is_new_low;--> statement-breakpoint
 CREATE INDEX "filter_rows_classification_index" ON "filter_rows" USING btree ("sector","industry");--> statement-breakpoint
 CREATE INDEX "filter_rows_country_index" ON "filter_rows" USING btree ("country");--> statement-breakpoint
 CREATE INDEX "filter_rows_symbol_key_index" ON "filter_rows" USING btree ("symbol_key" text_pattern_ops);--> statement-breakpoint
-CREATE INDEX "filter_rows_name_words_index" ON "filter_rows" USING gin ("name_words");--> statement-breakpoint
+CREATE INDEX "filter_rows_name_words_index" ON "filter_rows" USING gin ("name_words") WITH (gin_pending_list_limit=128);--> statement-breakpoint
 CREATE INDEX "listings_market_index" ON "listings" USING btree ("market");--> statement-breakpoint
 CREATE INDEX "reddit_mentions_created_at_index" ON "reddit_mentions" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "news_items_feed_index" ON "news_items" USING btree ("is_in_main_feed","published_at","source");--> statement-breakpoint

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -91,10 +92,18 @@ export const filterRows = pgTable(
       index('filter_rows_dollar_volume_index').on(table.dollarVolume.desc()),
       index('filter_rows_price_index').on(table.priceUsd.desc()),
       index('filter_rows_market_cap_index').on(table.marketCap.desc()),
+      index('filter_rows_volume_index').on(table.volume.desc()),
+      index('filter_rows_day_range_index').on(table.dayRangePct.desc()),
+      index('filter_rows_rsi_index').on(table.rsi14.desc()),
+      index('filter_rows_new_extreme_index')
+        .on(table.changePct.desc())
+        .where(sql`is_new_high or is_new_low`),
       index('filter_rows_classification_index').on(table.sector, table.industry),
       index('filter_rows_country_index').on(table.country),
       index('filter_rows_symbol_key_index').on(table.symbolKey.op('text_pattern_ops')),
-      index('filter_rows_name_words_index').using('gin', table.nameWords),
+      index('filter_rows_name_words_index')
+        .using('gin', table.nameWords)
+        .with({ gin_pending_list_limit: 128 }),
     ];
   },
 );

@@ -34,7 +34,8 @@ export const MOVER_LISTS: Record<MoverKind, QuoteQuery> = {
     orderBy: [sortDescending(filterRows.rsi14)],
   },
   redditTrending: {
-    where: sql`${filterRows.symbol} in (select ${mentionCounts.symbol} from ${mentionCounts})`,
+    // An array is looked up by primary key, whereas a join may scan every stock.
+    where: sql`${filterRows.symbol} = any(array(select symbol from ${mentionCounts}))`,
     orderBy: [sql`${MENTION_COUNT} desc`],
   },
 };
