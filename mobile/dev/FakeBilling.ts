@@ -18,9 +18,7 @@ const PLAN_OFFERS: PlanOffer[] = [
   { plan: 'lifetime', priceLabel: '$59.99' },
 ];
 
-type AccountStorage = Pick<Storage, 'getItem' | 'setItem'>;
-
-function createMemoryStorage(): AccountStorage {
+function createMemoryStorage(): Pick<Storage, 'getItem' | 'setItem'> {
   const items = new Map<string, string>();
   return { getItem: (key) => items.get(key) ?? null, setItem: (key, text) => items.set(key, text) };
 }
@@ -36,7 +34,7 @@ function parseReceipt(receipt: string | null): Entitlement {
 export class FakeBilling implements Billing {
   constructor(
     private readonly requestConfirmation: Services['requestConfirmation'],
-    private readonly account: AccountStorage = createMemoryStorage(),
+    private readonly account = createMemoryStorage(),
   ) {}
 
   getPlans(): Promise<PlanOffer[]> {

@@ -45,7 +45,7 @@ export function AnalysisImageScreen({ route }: RootScreenProps<'AnalysisImage'>)
             accessible
             role="img"
             aria-label={t('analysis.image.title')}
-            style={[StyleSheet.absoluteFill, imageStyle]}
+            style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }, imageStyle]}
           >
             <ChartImage uri={imageStore.getDisplayUri(imageUri)} allowDownscaling={false} />
           </Animated.View>

@@ -1,12 +1,11 @@
 import History from 'lucide-react-native/icons/history';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, type ScrollView } from 'react-native';
 
 import { useIsOnline } from '../../api/useIsOnline';
 import { Button } from '../../components/Button';
-import { Field } from '../../components/Field';
 import { IconButton } from '../../components/IconButton';
-import { Input } from '../../components/Input';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -15,9 +14,8 @@ import { usePlanStatus } from '../paywall/usePlanStatus';
 import { QuotaCard } from './QuotaCard';
 import { RecentAnalyses } from './RecentAnalyses';
 import { ScreenshotPicker } from './ScreenshotPicker';
+import { TickerField } from './TickerField';
 import { useStartAnalysis } from './useStartAnalysis';
-
-const MAX_TICKER_LENGTH = 20;
 
 export function AnalysisScreen({
   navigation,
@@ -28,8 +26,10 @@ export function AnalysisScreen({
   const { startAnalysis, isStarting } = useStartAnalysis();
   const [sourceUri, setSourceUri] = useState<string | null>(null);
   const [tickerText, setTickerText] = useState('');
+  const scrollViewRef = useRef<ScrollView>(null);
 
   async function submitForm(): Promise<void> {
+    Keyboard.dismiss();
     // Without an image, the button is enabled only when the quota is exhausted.
     if (sourceUri === null) {
       navigation.navigate('Paywall');
@@ -63,22 +63,14 @@ export function AnalysisScreen({
       }
     >
       <OfflineBanner message={t('analysis.offline')} />
-      <ScrollContent>
+      <ScrollContent ref={scrollViewRef}>
         <QuotaCard />
         <ScreenshotPicker sourceUri={sourceUri} onPick={setSourceUri} />
-        <Field label={t('analysis.ticker.label')} hint={t('analysis.ticker.hint')}>
-          <Input
-            isMonospaced
-            label={t('analysis.ticker.label')}
-            placeholder={t('analysis.ticker.placeholder')}
-            autoCapitalize="characters"
-            autoComplete="off"
-            returnKeyType="done"
-            maxLength={MAX_TICKER_LENGTH}
-            value={tickerText}
-            onChangeText={setTickerText}
-          />
-        </Field>
+        <TickerField
+          value={tickerText}
+          onChangeText={setTickerText}
+          scrollViewRef={scrollViewRef}
+        />
         <RecentAnalyses />
       </ScrollContent>
     </Screen>

@@ -46,7 +46,7 @@ export function QuotaCard(): ReactNode {
         <MenuRow
           icon={InfinityIcon}
           label={t('analysis.quota.unlimited')}
-          value={planLabel}
+          description={planLabel}
           onPress={openPaywall}
         />
       )}

@@ -21,7 +21,7 @@ export function PlanRows(): ReactNode {
       <MenuRow
         icon={ScanSearch}
         label={t('paywall.plan')}
-        value={planLabel}
+        description={planLabel}
         onPress={() => navigation.navigate('Paywall')}
       />
       <MenuRow icon={RotateCcw} trailingIcon={null} {...restoreControl} />

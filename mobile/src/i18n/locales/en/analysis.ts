@@ -109,7 +109,7 @@ export const analysis = {
     resistance: 'Resistance',
     confirmed: 'In market data',
     unconfirmed: 'Read from image',
-    confirmedHint: 'A ticked level is a swing high or low of the past year.',
+    confirmedHint: 'A ticked level is near a swing high or low of the past year.',
     none: 'No clear support or resistance on this chart.',
     dropped_one: '{{count}} level was left out because it is off the price axis.',
     dropped_other: '{{count}} levels were left out because they are off the price axis.',

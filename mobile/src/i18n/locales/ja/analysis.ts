@@ -111,7 +111,7 @@ export const analysis: Translation<typeof english> = {
     resistance: '抵抗線',
     confirmed: '市場データと一致',
     unconfirmed: '画像から読み取り',
-    confirmedHint: 'チェック付きの水準は、過去1年の波の高値・安値です。',
+    confirmedHint: 'チェック付きは過去1年の主な高値・安値に近い水準です。',
     none: '明確な支持線・抵抗線はありません。',
     dropped_other: '価格軸の範囲外の水準を{{count}}件除外しました。',
     unavailable: '価格水準を表示できません',

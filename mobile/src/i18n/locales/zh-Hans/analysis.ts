@@ -110,7 +110,7 @@ export const analysis: Translation<typeof english> = {
     resistance: '阻力位',
     confirmed: '与行情相符',
     unconfirmed: '读自图片',
-    confirmedHint: '打勾的价位是过去一年的波段高点或低点。',
+    confirmedHint: '打勾的价位接近过去一年的波段高点或低点。',
     none: '图中没有明显的支撑位或阻力位。',
     dropped_other: '已排除 {{count}} 个超出价格坐标轴的价位。',
     unavailable: '无法给出价位',

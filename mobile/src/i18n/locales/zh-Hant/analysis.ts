@@ -110,7 +110,7 @@ export const analysis: Translation<typeof english> = {
     resistance: '壓力位',
     confirmed: '與行情相符',
     unconfirmed: '讀自圖片',
-    confirmedHint: '打勾的價位是過去一年的波段高點或低點。',
+    confirmedHint: '打勾的價位接近過去一年的波段高點或低點。',
     none: '圖中沒有明顯的支撐位或壓力位。',
     dropped_other: '已排除 {{count}} 個超出價格座標軸的價位。',
     unavailable: '無法提供價位',
