@@ -50,6 +50,15 @@ describe('documentImageStore', () => {
     expect(() => documentImageStore.deleteImage('missing.jpg')).not.toThrow();
   });
 
+  it("deletes the picker's cached copies with all images", () => {
+    const pickedFile = new File(Paths.cache, 'ImagePicker', 'photo.png');
+    pickedFile.create({ intermediates: true });
+
+    documentImageStore.deleteAllImages();
+
+    expect(pickedFile.exists).toBe(false);
+  });
+
   it('deletes every image', async () => {
     const files = [await saveTestImage('a.jpg'), await saveTestImage('b.jpg')];
 

@@ -11,6 +11,9 @@ export interface ImageStore {
   deleteAllImages(): void;
 }
 
+/** Where expo-image-picker and expo-image-manipulator leave their copies of a photo. */
+const CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
+
 function getDirectory(): Directory {
   return new Directory(Paths.document, 'analyses');
 }
@@ -36,5 +39,10 @@ export const documentImageStore: ImageStore = {
   getFormPart: (fileName) =>
     ({ uri: getFile(fileName).uri, name: 'chart.jpg', type: 'image/jpeg' }) as unknown as Blob,
   deleteImage: (fileName) => deleteIfPresent(getFile(fileName)),
-  deleteAllImages: () => deleteIfPresent(getDirectory()),
+  deleteAllImages: () => {
+    deleteIfPresent(getDirectory());
+    for (const directoryName of CACHE_DIRECTORY_NAMES) {
+      deleteIfPresent(new Directory(Paths.cache, directoryName));
+    }
+  },
 };

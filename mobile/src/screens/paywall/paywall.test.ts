@@ -133,6 +133,18 @@ describe('Paywall', () => {
   });
 });
 
+describe('PlanRows', () => {
+  it('shows the plan that Restore purchases finds', async () => {
+    const app = await launchAnalysis({ plan: 'lifetime' });
+    await reinstallApp(app);
+    await openTab('More');
+
+    await pressButton('Restore purchases');
+
+    expect(screen.getByRole('button', { name: /^Plan/ })).toHaveTextContent(/Lifetime/);
+  });
+});
+
 describe('entitlement', () => {
   it('returns to the free quota when a weekly plan expires', async () => {
     await launchAnalysis({ plan: 'weekly' });
