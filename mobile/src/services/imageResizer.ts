@@ -27,9 +27,10 @@ async function saveUnderByteLimit(image: ImageRef): Promise<ResizedImage> {
 export async function resizeImage(sourceUri: string): Promise<ResizedImage> {
   const context = ImageManipulator.manipulate(sourceUri);
   // The decoded size is used because the picker swaps width and height for some rotated photos.
-  const { width, height } = await context.renderAsync();
-  if (Math.max(width, height) > MAX_DIMENSION) {
-    context.resize(width > height ? { width: MAX_DIMENSION } : { height: MAX_DIMENSION });
+  const image = await context.renderAsync();
+  if (Math.max(image.width, image.height) <= MAX_DIMENSION) {
+    return saveUnderByteLimit(image);
   }
+  context.resize(image.width > image.height ? { width: MAX_DIMENSION } : { height: MAX_DIMENSION });
   return saveUnderByteLimit(await context.renderAsync());
 }

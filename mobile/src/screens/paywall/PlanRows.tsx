@@ -13,7 +13,7 @@ import { useRestorePurchases } from './useRestorePurchases';
 export function PlanRows(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { planLabel } = usePlanStatus();
+  const { activePlan } = usePlanStatus();
   const restoreControl = useRestorePurchases();
 
   return (
@@ -21,7 +21,7 @@ export function PlanRows(): ReactNode {
       <MenuRow
         icon={ScanSearch}
         label={t('paywall.plan')}
-        description={planLabel}
+        value={t(`paywall.planNames.${activePlan}`)}
         onPress={() => navigation.navigate('Paywall')}
       />
       <MenuRow icon={RotateCcw} trailingIcon={null} {...restoreControl} />
