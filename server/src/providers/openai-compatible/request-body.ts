@@ -17,7 +17,7 @@ function buildSystemPrompt(language: Language): string {
 
 - Describe only what the image shows. Make no forecast and give no trading instruction: no buy, sell, hold, entry, exit, stop or target.
 - If the image is not a chart of a traded price over time, set is_chart to false and leave the other fields empty.
-- Transcribe axis_low and axis_high from the price axis of the main pane, not from a volume, percentage or indicator axis. Keep every decimal place. Never guess a number or recall one from memory.
+- Transcribe axis_low and axis_high from the price axis of the main pane, not from a volume, percentage or indicator axis. A last-price tag on that axis counts as a label. Keep every decimal place. Never guess a number or recall one from memory.
 - Put prices only in the numeric fields, which are verified. Write no price in sections or patterns; refer to a level in words, such as "the June low".
 - levels and patterns may be empty. If volume or indicators are not drawn, say so in their section.
 - Chinese, Japanese and Korean apps often draw rising candles in red. Judge direction by position, not by colour.
