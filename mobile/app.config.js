@@ -64,7 +64,7 @@ module.exports = ({ projectRoot }) => {
     },
     plugins: [
       'expo-background-task',
-      'expo-localization',
+      ['expo-localization', { supportsRTL: false }],
       ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: HIGHLIGHT }],
       [
         'expo-splash-screen',

@@ -1,4 +1,4 @@
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
@@ -8,8 +8,12 @@ import { playImpactHaptic } from '../../services/haptics';
 import { moveWatchlist } from '../../stores/watchlistStore';
 import { WatchlistCard } from './WatchlistCard';
 
+const FIRST_FRAME_CARD_COUNT = 12;
+
 export function SortableWatchlists({ watchlists }: { watchlists: Watchlist[] }): ReactNode {
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  // The grid does not recycle, so the cards below the screen mount in a background render.
+  const maxCardCount = useDeferredValue(Infinity, FIRST_FRAME_CARD_COUNT);
   const watchlistCount = watchlists.length;
   const renderCard = useCallback<SortableGridRenderItem<Watchlist>>(
     ({ item, index }) => (
@@ -23,7 +27,7 @@ export function SortableWatchlists({ watchlists }: { watchlists: Watchlist[] }):
       <View className="px-4 pb-4 pt-2">
         <Sortable.Grid
           customHandle
-          data={watchlists}
+          data={watchlists.slice(0, maxCardCount)}
           renderItem={renderCard}
           rowGap={8}
           scrollableRef={scrollViewRef}

@@ -25,11 +25,13 @@ export function SummaryTiles({ stockCount, quotes }: SummaryTilesProps): ReactNo
         value={formatDecimal(risingCount, 0)}
         color={getDirectionColor(risingCount)}
       />
-      <StatTile
-        label={t('watchlists.summary.averageChange')}
-        value={formatChangePct(averageChangePct)}
-        color={getDirectionColor(averageChangePct)}
-      />
+      <View className="flex-[1.4] flex-row">
+        <StatTile
+          label={t('watchlists.summary.averageChange')}
+          value={formatChangePct(averageChangePct)}
+          color={getDirectionColor(averageChangePct)}
+        />
+      </View>
     </View>
   );
 }

@@ -2,7 +2,7 @@ export const onboarding = {
   step: 'Step {{stepNumber}} of {{stepCount}}',
   tagline: 'Small stocks, up close',
   introduction:
-    'Find the penny and OTC stocks that are moving, and see the risks behind each move. No account needed.',
+    'Find the penny and OTC stocks on the move, and see their risks. No account needed.',
   next: 'Next',
   profileTitle: 'How you trade',
   profileHint:

@@ -7,7 +7,7 @@ export const settings = {
   labels: {
     language: 'Language',
     theme: 'Theme',
-    risingColor: 'Colour of rising prices',
+    risingColor: 'Rising prices',
     style: 'Trading style',
     experience: 'Experience',
   },
