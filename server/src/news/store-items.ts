@@ -3,12 +3,12 @@ import { sql } from 'drizzle-orm';
 import type { Database } from '../database/client.js';
 import { insertNewRows } from '../database/insert-new-rows.js';
 import type { CoreDependencies } from '../dependencies.js';
+import { CAP_TIER_LIMITS_USD } from '../filter-rows/cap-tiers.js';
 import { quotes } from '../quotes/tables.js';
 import { dropCopies, getTitleKey } from './deduplicate.js';
 import { newsItems, type NewsItemRow } from './tables.js';
 
 const MAX_PENNY_PRICE_USD = 5;
-const SMALL_CAP_LIMIT_USD = 2_000_000_000;
 const MAX_TITLE_LENGTH = 300;
 
 export type FetchedNewsItem = Omit<NewsItemRow, 'titleKey' | 'isInMainFeed'>;
@@ -22,7 +22,7 @@ async function classifySymbols(
     .select({
       symbol: quotes.symbol,
       isSmall: sql<boolean>`(${quotes.priceUsd} <= ${MAX_PENNY_PRICE_USD}
-        or ${quotes.marketCap} < ${SMALL_CAP_LIMIT_USD}) is true`,
+        or ${quotes.marketCap} < ${CAP_TIER_LIMITS_USD.small}) is true`,
     })
     .from(quotes)
     .where(sql`${quotes.symbol} = any(${sql.param(symbols)})`);
