@@ -35,12 +35,12 @@ export function NewsRow({ item, now, listSymbol, className = '' }: NewsRowProps)
     .slice(0, MAX_CHIP_COUNT);
 
   return (
-    <View className={`flex-row items-center gap-3 ${className}`}>
+    <View className={`flex-row gap-3 ${className}`}>
       <Pressable
         role="link"
         aria-label={[title, ...details].join(', ')}
         onPress={() => navigation.navigate('Browser', { url, title })}
-        className="flex-1 justify-center gap-1 self-stretch py-3 active:opacity-60"
+        className="flex-1 gap-1 py-3 active:opacity-60"
       >
         <AppText variant="strong" numberOfLines={4}>
           {title}
@@ -53,7 +53,7 @@ export function NewsRow({ item, now, listSymbol, className = '' }: NewsRowProps)
         </View>
       </Pressable>
       {chipSymbols.length > 0 && (
-        <View className="py-1">
+        <View className="py-2">
           {chipSymbols.map((symbol) => (
             <TickerChip key={symbol} symbol={symbol} />
           ))}

@@ -21,7 +21,7 @@ export function TickerChip({ symbol }: { symbol: string }): ReactNode {
       onPress={() => openStock(symbol)}
       className="min-h-11 justify-center active:opacity-70"
     >
-      <View className="min-w-[68px] items-center rounded-full border border-border bg-surfaceRaised px-3 py-1.5">
+      <View className="min-w-[68px] flex-row items-center justify-center gap-1 rounded-full border border-border bg-surfaceRaised px-3 py-1.5">
         <AppText variant="monoSmall">{ticker}</AppText>
         {!isUsStock && (
           <AppText variant="badge" color="textTertiary">
