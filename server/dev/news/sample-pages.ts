@@ -11,7 +11,7 @@ function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-function renderPage({ title, publisher, publishedAt }: NewsItemRow): string {
+function renderPage({ title, publisher }: NewsItemRow): string {
   return `<!doctype html>
 <html lang="en">
   <meta charset="utf-8">
@@ -23,7 +23,7 @@ function renderPage({ title, publisher, publishedAt }: NewsItemRow): string {
     body { font: 17px/1.6 system-ui, sans-serif; margin: 0 auto; max-width: 36em; padding: 24px; }
     h1 { font-size: 26px; line-height: 1.25; }
   </style>
-  <small>Sample page · ${escapeHtml(publisher)} · ${publishedAt.toDateString()}</small>
+  <small>Sample page · ${escapeHtml(publisher)}</small>
   <h1>${escapeHtml(title)}</h1>
   <p>The company and this story are invented. The development server generates them so that the
   news feed works without a provider account.</p>

@@ -1,17 +1,17 @@
 import type { Clock } from '../../src/clock.js';
+import { MINUTE_MS } from '../../src/exchanges/local-time.js';
 import type { Listing, NewsProvider } from '../../src/providers/market-data-provider.js';
 import type { RedditProvider } from '../../src/providers/reddit-provider.js';
 import { getItem } from '../sample-market/get-item.js';
 import { SeededRandom } from '../sample-market/random.js';
 import { HEADLINE_PREDICATES, listComments, listPostTitles } from './sample-texts.js';
 
-const MS_PER_MINUTE = 60_000;
-const ARTICLE_INTERVAL_MS = 30 * MS_PER_MINUTE;
-const REDDIT_ITEM_INTERVAL_MS = 4 * MS_PER_MINUTE;
+const ARTICLE_INTERVAL_MS = 30 * MINUTE_MS;
+const REDDIT_ITEM_INTERVAL_MS = 4 * MINUTE_MS;
 const POST_PROBABILITY = 0.03;
 
 /** The most discussed stock changes this often, so that some counts rise and others fall. */
-const TOPIC_DURATION_MS = 12 * 60 * MS_PER_MINUTE;
+const TOPIC_DURATION_MS = 12 * 60 * MINUTE_MS;
 
 export type SampleStock = Pick<Listing, 'symbol' | 'ticker' | 'name'>;
 

@@ -20,10 +20,10 @@ interface NewsRowProps {
   now: Date;
   /** The stock that the whole list is about, which gets no chip. */
   listSymbol?: string;
-  className?: string;
+  className: string;
 }
 
-export function NewsRow({ item, now, listSymbol, className = '' }: NewsRowProps): ReactNode {
+export function NewsRow({ item, now, listSymbol, className }: NewsRowProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();

@@ -5,10 +5,11 @@ import { View } from 'react-native';
 
 import { useNews } from '../../api/newsQueries';
 import { AppText } from '../../components/AppText';
-import { RowGroup } from '../../components/RowGroup';
-import { SectionLabel } from '../../components/SectionLabel';
+import { Card } from '../../components/Card';
 import { TextButton } from '../../components/TextButton';
 import { useCurrentTime } from '../../components/useCurrentTime';
+import { CardHeading } from '../stock/CardHeading';
+import { RetryNotice } from '../stock/RetryNotice';
 import { NewsRow } from './NewsRow';
 
 const PREVIEW_ITEM_COUNT = 3;
@@ -20,34 +21,35 @@ export function StockNewsSection({ symbol }: { symbol: string }): ReactNode {
   const now = useCurrentTime();
   const { data, failure, refresh } = useNews({ symbol }, now);
   const items = data?.items.slice(0, PREVIEW_ITEM_COUNT) ?? [];
-  const statusText = failure
-    ? t(`common.failures.${failure}.title`)
-    : t(data ? 'news.noStockNews' : 'common.loading');
+  const hasFailed = !data && failure !== null;
 
   return (
-    <RowGroup>
-      <View className="min-h-11 flex-row items-center justify-between">
-        <SectionLabel>{t('news.title')}</SectionLabel>
+    <Card className="gap-2">
+      <CardHeading title={t('news.title')}>
         {items.length > 0 && (
           <TextButton
             label={t('news.seeAll')}
             onPress={() => navigation.navigate('News', { symbol })}
           />
         )}
-      </View>
-      {items.map((item) => (
-        <NewsRow key={item.id} item={item} now={now} listSymbol={symbol} />
-      ))}
-      {items.length === 0 && (
-        <View className="min-h-14 flex-row items-center gap-3">
-          <AppText color="textSecondary" className="flex-1">
-            {statusText}
-          </AppText>
-          {failure && failure !== 'offline' && (
-            <TextButton label={t('common.retry')} onPress={() => void refresh()} />
-          )}
+      </CardHeading>
+      {hasFailed && <RetryNotice message={t('news.failure')} failure={failure} onRetry={refresh} />}
+      {!hasFailed && items.length === 0 && (
+        <AppText color="textSecondary">{t(data ? 'news.noStockNews' : 'common.loading')}</AppText>
+      )}
+      {items.length > 0 && (
+        <View className="-mb-3">
+          {items.map((item) => (
+            <NewsRow
+              key={item.id}
+              item={item}
+              now={now}
+              listSymbol={symbol}
+              className="border-t border-border"
+            />
+          ))}
         </View>
       )}
-    </RowGroup>
+    </Card>
   );
 }

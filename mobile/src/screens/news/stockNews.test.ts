@@ -58,7 +58,7 @@ describe('News on Stock Detail', () => {
   it('recovers from a server error with Retry', async () => {
     app.server.setError('/news', 500, 'internal_error');
     await pressButton('Open VRDQ');
-    await screen.findByText('Data is unavailable right now');
+    await screen.findByText('News couldn’t be loaded.');
     app.server.setResponse('/news', buildNewsPage(STOCK_ITEMS));
 
     await pressButton('Retry');

@@ -16,6 +16,7 @@ export const news = {
   openStock: 'Open {{ticker}}',
   seeAll: 'See all news',
   showAllSources: 'Show all sources',
+  failure: 'News couldn’t be loaded.',
   noStockNews: 'No recent news about this stock.',
   empty: {
     title: 'No recent stories',

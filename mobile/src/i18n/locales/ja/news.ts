@@ -19,6 +19,7 @@ export const news: Translation<typeof english> = {
   openStock: '{{ticker}}を開く',
   seeAll: 'ニュースをすべて見る',
   showAllSources: 'すべての情報源を表示',
+  failure: 'ニュースを読み込めませんでした。',
   noStockNews: 'この銘柄の最近のニュースはありません。',
   empty: {
     title: '最近の記事や投稿はありません',

@@ -19,6 +19,7 @@ export const news: Translation<typeof english> = {
   openStock: '查看 {{ticker}}',
   seeAll: '查看全部资讯',
   showAllSources: '显示全部来源',
+  failure: '无法加载资讯。',
   noStockNews: '这只股票近期没有资讯。',
   empty: {
     title: '近期暂无内容',

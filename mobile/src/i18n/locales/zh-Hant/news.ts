@@ -19,6 +19,7 @@ export const news: Translation<typeof english> = {
   openStock: '查看 {{ticker}}',
   seeAll: '查看全部新聞',
   showAllSources: '顯示全部來源',
+  failure: '無法載入新聞。',
   noStockNews: '這檔股票近期沒有新聞。',
   empty: {
     title: '近期沒有內容',
