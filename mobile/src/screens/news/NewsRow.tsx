@@ -29,7 +29,7 @@ export function NewsRow({ item, now, listSymbol, className }: NewsRowProps): Rea
   const navigation = useNavigation();
   const { title, url } = item;
   const age = formatNewsAge(new Date(item.publishedAt), now, t, language);
-  const details = [...(item.isSample ? [t('common.sample')] : []), item.publisher, age];
+  const details = [...(item.isSample ? [t('common.sample')] : []), age, item.publisher];
   const chipSymbols = item.symbols
     .filter((symbol) => symbol !== listSymbol)
     .slice(0, MAX_CHIP_COUNT);
@@ -47,7 +47,7 @@ export function NewsRow({ item, now, listSymbol, className }: NewsRowProps): Rea
         </AppText>
         <View className="flex-row items-center gap-1.5">
           <Icon icon={ICON_BY_SOURCE[item.source]} size={13} color="textTertiary" />
-          <AppText variant="caption" color="textTertiary" className="shrink">
+          <AppText variant="caption" color="textTertiary" numberOfLines={1} className="shrink">
             {details.join(' · ')}
           </AppText>
         </View>

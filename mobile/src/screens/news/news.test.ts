@@ -17,7 +17,7 @@ describe('News', () => {
   ])('dates an item published at %s as "%s"', async (publishedAt, expectedAge) => {
     await launchNews(buildNewsPage([{ ...ARTICLE, publishedAt }]));
 
-    const name = `An article, wire.example, ${expectedAge}`;
+    const name = `An article, ${expectedAge}, wire.example`;
     expect(await screen.findByRole('link', { name })).toBeVisible();
   });
 
@@ -126,7 +126,7 @@ describe('Cached news', () => {
     expect(screen.queryByText('A post')).toBeNull();
   });
 
-  it('leaves storage 48 hours after it was fetched', async () => {
+  it('is deleted from storage 48 hours after it was fetched', async () => {
     await reopenOffline('2026-07-12T21:01:00Z');
 
     const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
