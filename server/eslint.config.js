@@ -6,7 +6,7 @@ import typescript from 'typescript-eslint';
 const TEST_FILES = ['**/*.test.ts', 'test/**'];
 
 export default defineConfig(
-  { ignores: ['dist'] },
+  { ignores: ['dist', 'bench/dist'] },
   javascript.configs.recommended,
   typescript.configs.strict,
   importPlugin.flatConfigs.typescript,

@@ -4,6 +4,12 @@ import { getCapTier } from './cap-tiers.js';
 import { extractWords, getSymbolKey } from './search-keys.js';
 import type { FilterRow } from './tables.js';
 
+/** Includes the ticker of a share class without its separator, so that `brkb` finds `BRK-B`. */
+function listNameWords({ name, ticker }: QuoteRow): string[] {
+  const tickerParts = extractWords(ticker);
+  return extractWords(tickerParts.length > 1 ? `${name} ${tickerParts.join('')}` : name);
+}
+
 export function buildFilterRow(quote: QuoteRow): FilterRow {
   return {
     symbol: quote.symbol,
@@ -31,6 +37,6 @@ export function buildFilterRow(quote: QuoteRow): FilterRow {
     sma50Sign: quote.sma50 === null ? null : compareWithTolerance(quote.price, quote.sma50),
     symbolKey: getSymbolKey(quote.symbol),
     tickerKey: getSymbolKey(quote.ticker),
-    nameWords: extractWords(quote.name).join(' '),
+    nameWords: listNameWords(quote).join(' '),
   };
 }

@@ -1,7 +1,7 @@
 // Each function normalizes both a stored value and the search text, so the two always agree.
 
 /** The length is bounded because PostgreSQL refuses a search word of 2 kB. */
-const WORD_PATTERN = /[\p{Letter}\p{Number}]{1,100}/gu;
+const WORD_PATTERN = /[\p{Letter}\p{Number}&%_]{1,100}/gu;
 
 /** Makes `brk.b`, `BRK/B`, `BRK B` and `BRK-B` equal, and also `0700` and `700`. */
 export function getSymbolKey(text: string): string {
@@ -11,7 +11,7 @@ export function getSymbolKey(text: string): string {
     .replace(/^0+(?=.)/, '');
 }
 
-/** Returns lower-case words of letters and digits, without accents and apostrophes. */
+/** Returns lower-case words without accents. A word never holds a quote, colon or backslash. */
 export function extractWords(text: string): string[] {
   const plainText = text
     .normalize('NFKD')

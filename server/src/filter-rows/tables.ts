@@ -61,7 +61,7 @@ export const filterRows = pgTable(
     nameWords: tsvector().notNull(),
   },
   (table) => {
-    // A count reads only an index when that index holds every column of the filter.
+    // An index that holds every column of a filter answers its count without the table.
     const commonColumns = [
       table.capTier,
       table.priceUsd,
@@ -72,6 +72,7 @@ export const filterRows = pgTable(
       table.hasRecentReverseSplit,
     ] as const;
     return [
+      // Screener counts
       index('filter_rows_cap_tier_index').on(...commonColumns),
       index('filter_rows_exchange_index').on(table.exchange, ...commonColumns),
       index('filter_rows_sector_index').on(table.sector, ...commonColumns, table.exchange),
@@ -81,6 +82,7 @@ export const filterRows = pgTable(
         table.exchange,
         table.sector,
       ),
+      // Sort orders, so that a page stops after its last row
       index('filter_rows_change_index').on(
         table.changePct.desc(),
         table.symbol,
@@ -98,9 +100,11 @@ export const filterRows = pgTable(
       index('filter_rows_new_extreme_index')
         .on(table.changePct.desc())
         .where(sql`is_new_high or is_new_low`),
+      // The sector list, the movers of one country, and search
       index('filter_rows_classification_index').on(table.sector, table.industry),
       index('filter_rows_country_index').on(table.country),
       index('filter_rows_symbol_key_index').on(table.symbolKey.op('text_pattern_ops')),
+      // Every search reads the whole pending list, so it is limited to 128 kB.
       index('filter_rows_name_words_index')
         .using('gin', table.nameWords)
         .with({ gin_pending_list_limit: 128 }),

@@ -50,7 +50,8 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     }
     const { code, message, retryAfterSeconds } = convertToApiError(error);
     const status = STATUS_BY_ERROR_CODE[code];
-    if (status >= 500) {
+    // An ApiError, such as that of /ready during the initial load, has no cause to investigate.
+    if (status >= 500 && !(error instanceof ApiError)) {
       logger.error({ err: error }, 'Request failed');
     }
     if (retryAfterSeconds !== undefined) {

@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { createTestClient } from '../../test/test-client.js';
 import { createFailingRoute, ECHO_ROUTES } from '../../test/test-routes.js';
 import { createLogger } from '../logger.js';
+import { ApiError } from './api-error.js';
 
 const SECRET = 'secret-value';
 
@@ -44,6 +45,14 @@ describe('the log of a request', () => {
 });
 
 describe('the log of a failure', () => {
+  it('is a single line for an ApiError', async () => {
+    const route = createFailingRoute(new ApiError('service_unavailable', 'Not ready'));
+
+    const log = await captureLog([route], (client) => client.get('/fail'));
+
+    expect(JSON.parse(log)).toMatchObject({ msg: 'Request completed', status: 503 });
+  });
+
   it.each([
     ['SQL parameters', new DrizzleQueryError('select $1', [SECRET], new Error('Root cause'))],
     ['error properties', Object.assign(new Error('Root cause'), { url: `/?token=${SECRET}` })],

@@ -34,6 +34,7 @@ async function refreshQuotes(
     signal.throwIfAborted();
     await storeLiveQuotes(dependencies, await provider.fetchQuotes(batch));
   }
+  await vacuumQuotes(dependencies.database);
 }
 
 /** Returns the symbols that every US sweep covers. */

@@ -10,7 +10,10 @@ import type { MoverKind } from './schemas.js';
 /** The exact reverse of the descending index, so that PostgreSQL can scan it backward. */
 const LARGEST_LOSS_FIRST = sql`${filterRows.changePct} asc nulls first`;
 
-const MENTION_COUNT = sql`(select ${mentionCounts.mentions} from ${mentionCounts} where ${eq(mentionCounts.symbol, filterRows.symbol)})`;
+const MENTION_COUNT = sql`(
+  select ${mentionCounts.mentions} from ${mentionCounts}
+  where ${mentionCounts.symbol} = ${filterRows.symbol}
+)`;
 
 export const MOVER_LISTS: Record<MoverKind, QuoteQuery> = {
   gainers: { where: gt(filterRows.changePct, 0), orderBy: [sortDescending(filterRows.changePct)] },

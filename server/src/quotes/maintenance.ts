@@ -5,8 +5,8 @@ import { filterRows } from '../filter-rows/tables.js';
 import { quotes } from './tables.js';
 
 /**
- * Call after a bulk write, outside any transaction. A count reads only an index just where the
- * visibility map is current, and autovacuum waits until a fifth of the rows has changed.
+ * Call after a bulk write, outside any transaction. An index-only scan needs a current
+ * visibility map, and autovacuum waits until a fifth of the rows has changed.
  */
 export async function vacuumQuotes(database: Database): Promise<void> {
   // ANALYZE runs first so that the requests that began before the write have ended when VACUUM

@@ -60,6 +60,7 @@ export class QuoteReader {
     return rows[0] as Row;
   }
 
+  /** Changes `quotes` in place, which avoids copying every field of every row. */
   private async addMarketStatus(quotes: StoredQuote[]): Promise<Quote[]> {
     const calendar = await this.loadCalendar();
     const now = this.dependencies.clock.now();

@@ -22,11 +22,11 @@ function buildSymbolPrefixCondition(text: string): SQL {
   return like(filterRows.symbolKey, `${escapedKey}%`);
 }
 
-/** The words hold only letters and digits, so they cannot form a tsquery operator. */
+/** Each word is quoted, so no character of `text` acts as a tsquery operator. */
 function buildNameCondition(text: string): SQL | undefined {
   const words = extractWords(text);
   const matchesPrefixes = words.join('').length >= MIN_NAME_PREFIX_LENGTH;
-  const query = words.map((word) => (matchesPrefixes ? `${word}:*` : word)).join(' & ');
+  const query = words.map((word) => (matchesPrefixes ? `'${word}':*` : `'${word}'`)).join(' & ');
   return words.length > 0 ? sql`${filterRows.nameWords} @@ ${query}::tsquery` : undefined;
 }
 

@@ -19,6 +19,7 @@ describe('GET /search', () => {
     ['ＢＲＫ', 'BRK-B.US'],
     ['＄ｂｒｋ．ｂ', 'BRK-B.US'],
     [' brk b ', 'BRK-B.US'],
+    ['brkb', 'BRK-B.US'],
     ['BRK/B', 'BRK-B.US'],
     ['brk-b.us', 'BRK-B.US'],
     ['bt-a', 'BT.A.LSE'],
@@ -43,6 +44,8 @@ describe('GET /search', () => {
     ['o’brien', "O'Brien's Foods"],
     ['cola', 'Arctic-Cola'],
     ['parcels.com', 'Parcels.com, Inc.'],
+    ['q&r', 'Q&R Freight'],
+    ['100%', '100% Juice'],
     ['4d', '4D Imaging'],
   ])('finds %s in the name %s', async (query, name) => {
     await insertQuotes(dependencies, [{ symbol: 'A.US', name }, { symbol: 'B.US' }]);
@@ -83,7 +86,7 @@ describe('GET /search', () => {
     expect(await searchSymbols('a')).toEqual(['A.US']);
   });
 
-  it.each(['%', '_', '％', 'T%', 'T_ST', '\\', '$', '0', '.*', '!a', "' or 1=1 --"])(
+  it.each(['%', '_', '％', 'T%', 'T_ST', 'example%', '\\', '$', '0', '.*', '!a', "' or 1=1 --"])(
     'treats %s as text',
     async (query) => {
       await insertQuotes(dependencies, [{ symbol: 'TEST.US' }]);
