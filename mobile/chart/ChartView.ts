@@ -2,7 +2,7 @@ import { init, type Chart, type Coordinate, type Period } from 'klinecharts';
 
 import { formatCompactNumber } from '../src/format/number';
 import { getPriceDecimalCount } from '../src/format/price';
-import { formatAxisTime, removeFutureTicks } from './axes';
+import { formatAxisTime, filterTimeTicks } from './axes';
 import { convertToBars } from './bars';
 import { PRICE_PANE_ID, renderPanes, resizePanes } from './indicators/panes';
 import type { ChartContent } from './messages';
@@ -47,8 +47,11 @@ export class ChartView {
   setContent(content: ChartContent): void {
     const { chart } = this;
     const { series, language, colors } = content;
-    const lastPrice = series.items.at(-1)?.close ?? 0;
     const bars = convertToBars(content);
+    const lastBar = bars.at(-1);
+    if (!lastBar) {
+      return;
+    }
     const previousLastBarX = this.getLastBarX();
     this.content = content;
 
@@ -60,12 +63,12 @@ export class ChartView {
       formatBigNumber: (value) => formatCompactNumber(Number(value), language),
     });
     chart.setDataLoader({ getBars: ({ callback }) => callback(bars) });
-    chart.setSymbol({ ticker: '', pricePrecision: getPriceDecimalCount(lastPrice) });
+    chart.setSymbol({ ticker: '', pricePrecision: getPriceDecimalCount(lastBar.close) });
     chart.setPeriod(PERIODS[series.interval]);
     chart.overrideXAxis({
-      createTicks: ({ defaultTicks }) => removeFutureTicks(defaultTicks, bars),
+      createTicks: ({ defaultTicks }) => filterTimeTicks(defaultTicks, lastBar.timestamp),
     });
-    renderPanes(chart, content, lastPrice);
+    renderPanes(chart, content, lastBar.close);
     chart.scrollByDistance(previousLastBarX - this.getLastBarX());
     this.fitToWindow();
   }

@@ -1,4 +1,4 @@
-import { createPriceTicks, formatAxisTime } from './axes';
+import { createPriceTicks, filterTimeTicks, formatAxisTime } from './axes';
 
 function getLabels(from, to, lastPrice = 1000) {
   return createPriceTicks({ from, to }, 160, lastPrice).map((tick) => tick.text);
@@ -23,6 +23,17 @@ describe('createPriceTicks', () => {
 
   it('leaves room for the label of the last price', () => {
     expect(getLabels(2.2, 4.3, 3.45)).toEqual(['2.50', '3.00', '4.00']);
+  });
+});
+
+describe('filterTimeTicks', () => {
+  const tick = { coord: 100, value: 5, text: '13 Jul' };
+
+  it.each([
+    ['that the left edge would clip', { coord: 4 }],
+    ['after the last bar', { value: 6 }],
+  ])('omits a label %s', (_, fields) => {
+    expect(filterTimeTicks([tick, { ...tick, ...fields }], 5)).toEqual([tick]);
   });
 });
 

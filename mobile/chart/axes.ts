@@ -1,4 +1,4 @@
-import type { AxisTick, FormatDateParams, KLineData } from 'klinecharts';
+import type { AxisTick, FormatDateParams } from 'klinecharts';
 
 import type { Language } from '../src/domain/language';
 import { formatClockTime, formatDate } from '../src/format/date';
@@ -8,6 +8,7 @@ import { getSessionDate } from './bars';
 const MIN_TICK_SPACING = 22;
 const MAX_TICK_COUNT = 12;
 const LABEL_HEIGHT = 14;
+const CHARACTER_WIDTH = 7;
 
 interface ValueRange {
   from: number;
@@ -49,9 +50,12 @@ export function createPriceTicks(range: ValueRange, height: number, lastPrice: n
   return ticks;
 }
 
-/** klinecharts also labels the space after the last bar, with times when the market is closed. */
-export function removeFutureTicks(ticks: AxisTick[], bars: KLineData[]): AxisTick[] {
-  return ticks.filter(({ value }) => Number(value) <= (bars.at(-1)?.timestamp ?? 0));
+/** Omits the labels that the left edge would clip, and the invented times after the last bar. */
+export function filterTimeTicks(ticks: AxisTick[], lastTimestamp: number): AxisTick[] {
+  return ticks.filter(
+    ({ coord, value, text }) =>
+      coord >= (text.length * CHARACTER_WIDTH) / 2 && Number(value) <= lastTimestamp,
+  );
 }
 
 /** Formats the parts of a time that klinecharts asks for in `template`, such as `MM-DD HH:mm`. */

@@ -25,6 +25,8 @@ const contentSchema = z.object({
   range: z.string(),
   /** The exchange's IANA time zone. Intraday times are the device's while it is unknown. */
   timeZone: z.string().optional(),
+  /** The quote's change, whose direction colours the label of the last price. */
+  changePct: z.number().nullable(),
   layout: chartLayoutSchema,
   colors: z.record(z.enum(COLOR_TOKENS), z.string().regex(/^#[\da-f]{6}$/)),
   language: z.enum(LANGUAGES),

@@ -2,6 +2,7 @@ import type { CandleStyle, DeepPartial, Styles } from 'klinecharts';
 
 import { formatCompactNumber } from '../src/format/number';
 import { formatPrice } from '../src/format/price';
+import { getDirectionColor } from '../src/theme/tokens';
 import type { ChartContent } from './messages';
 
 const FONT = { family: 'ui-monospace, Menlo, monospace', size: 10 };
@@ -16,21 +17,24 @@ function addOpacity(hexColor: string, opacity: number): string {
 function createCandleStyle(content: ChartContent): DeepPartial<CandleStyle> {
   const { colors, labels, language, layout } = content;
   const { priceUp, priceDown, textTertiary, highlight } = colors;
-  const directionColors = { upColor: priceUp, downColor: priceDown, noChangeColor: textTertiary };
+  const changeColor = colors[getDirectionColor(content.changePct)];
 
   return {
     type: layout.chartType === 'candles' ? 'candle_solid' : 'area',
     bar: {
-      ...directionColors,
+      upColor: priceUp,
       upBorderColor: priceUp,
       upWickColor: priceUp,
+      downColor: priceDown,
       downBorderColor: priceDown,
       downWickColor: priceDown,
+      noChangeColor: textTertiary,
       noChangeBorderColor: textTertiary,
       noChangeWickColor: textTertiary,
     },
     area: {
       lineColor: highlight,
+      lineSize: 1.5,
       backgroundColor: [
         { offset: 0, color: addOpacity(highlight, 0) },
         { offset: 1, color: addOpacity(highlight, layout.chartType === 'area' ? 0.35 : 0) },
@@ -41,8 +45,9 @@ function createCandleStyle(content: ChartContent): DeepPartial<CandleStyle> {
       high: { show: false },
       low: { show: false },
       last: {
-        ...directionColors,
-        compareRule: 'previous_close',
+        upColor: changeColor,
+        downColor: changeColor,
+        noChangeColor: changeColor,
         line: { size: 0.5 },
         text: { ...FONT, weight: 'bold', color: colors.background, borderRadius: 4 },
       },

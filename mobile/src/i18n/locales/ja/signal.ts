@@ -22,7 +22,7 @@ export const signal: Translation<typeof english> = {
     positive: '売られすぎ',
     neutral: '中立圏',
     negative: '買われすぎ',
-    explanation: '急落すると30未満、急騰すると70超になります。',
+    explanation: '急落で30未満、急騰で70超になります。',
   },
   sma: {
     label: '50日移動平均',

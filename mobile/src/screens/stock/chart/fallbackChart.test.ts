@@ -60,6 +60,14 @@ describe('fallback chart', () => {
     expect(screen.getByTestId('stockContent')).toHaveProp('scrollEnabled', true);
   });
 
+  it('disables "Analyse this chart"', async () => {
+    await launchChart(await createStockApp());
+
+    await emitChartEvent({ type: 'failed' });
+
+    expect(screen.getByRole('button', { name: 'Analyse this chart' })).toBeDisabled();
+  });
+
   it('sends the candles to a new page after Retry', async () => {
     const app = await createStockApp();
     await launchChart(app);

@@ -41,13 +41,14 @@ export function useChart(quote: Quote, initialRange: CandleRange): Chart {
   useQuoteDerivedRefresh(quote);
 
   const series = candles.data;
+  const { changePct } = quote;
   const content = useMemo<ChartContent | undefined>(() => {
     if (!series || series.items.length === 0) {
       return undefined;
     }
     const labels = t('chart.legend', { returnObjects: true });
-    return { series, range, timeZone, layout, colors, language, labels };
-  }, [series, range, timeZone, layout, colors, language, t]);
+    return { series, range, timeZone, changePct, layout, colors, language, labels };
+  }, [series, range, timeZone, changePct, layout, colors, language, t]);
   const page = useChartPage({
     content,
     editorState: drawings.editorState,
