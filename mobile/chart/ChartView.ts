@@ -2,7 +2,7 @@ import { init, type Chart, type Coordinate, type Period } from 'klinecharts';
 
 import { formatCompactNumber } from '../src/format/number';
 import { getPriceDecimalCount } from '../src/format/price';
-import { formatAxisTime, filterTimeTicks } from './axes';
+import { formatAxisTime, adjustTimeTicks } from './axes';
 import { convertToBars } from './bars';
 import { PRICE_PANE_ID, renderPanes, resizePanes } from './indicators/panes';
 import type { ChartContent } from './messages';
@@ -66,7 +66,8 @@ export class ChartView {
     chart.setSymbol({ ticker: '', pricePrecision: getPriceDecimalCount(lastBar.close) });
     chart.setPeriod(PERIODS[series.interval]);
     chart.overrideXAxis({
-      createTicks: ({ defaultTicks }) => filterTimeTicks(defaultTicks, lastBar.timestamp),
+      createTicks: ({ defaultTicks, bounding }) =>
+        adjustTimeTicks(defaultTicks, bounding.width, lastBar.timestamp),
     });
     renderPanes(chart, content, lastBar.close);
     chart.scrollByDistance(previousLastBarX - this.getLastBarX());

@@ -1,4 +1,4 @@
-import { createPriceTicks, filterTimeTicks, formatAxisTime } from './axes';
+import { adjustTimeTicks, createPriceTicks, formatAxisTime } from './axes';
 
 function getLabels(from, to, lastPrice = 1000) {
   return createPriceTicks({ from, to }, 160, lastPrice).map((tick) => tick.text);
@@ -26,14 +26,18 @@ describe('createPriceTicks', () => {
   });
 });
 
-describe('filterTimeTicks', () => {
+describe('adjustTimeTicks', () => {
   const tick = { coord: 100, value: 5, text: '13 Jul' };
 
+  it('omits a label after the last bar', () => {
+    expect(adjustTimeTicks([tick, { ...tick, value: 6 }], 300, 5)).toEqual([tick]);
+  });
+
   it.each([
-    ['that the left edge would clip', { coord: 4 }],
-    ['after the last bar', { value: 6 }],
-  ])('omits a label %s', (_, fields) => {
-    expect(filterTimeTicks([tick, { ...tick, ...fields }], 5)).toEqual([tick]);
+    [4, 21],
+    [298, 279],
+  ])('moves a label at %i inwards to %i', (coord, expectedCoord) => {
+    expect(adjustTimeTicks([{ ...tick, coord }], 300, 5)[0].coord).toBe(expectedCoord);
   });
 });
 

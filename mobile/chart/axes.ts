@@ -4,6 +4,7 @@ import type { Language } from '../src/domain/language';
 import { formatClockTime, formatDate } from '../src/format/date';
 import { formatPrice, getPriceDecimalCount } from '../src/format/price';
 import { getSessionDate } from './bars';
+import { clampBetween } from './drawing/geometry';
 
 const MIN_TICK_SPACING = 22;
 const MAX_TICK_COUNT = 12;
@@ -36,7 +37,8 @@ function hasExactLabel(price: number): boolean {
 export function createPriceTicks(range: ValueRange, height: number, lastPrice: number): AxisTick[] {
   const { from, to } = range;
   const step = roundUpStep((to - from) / Math.min(height / MIN_TICK_SPACING, MAX_TICK_COUNT));
-  const lastPriceY = getAxisY(lastPrice, range, height);
+  // The label stays at the pane's edge while `lastPrice` is out of view.
+  const lastPriceY = clampBetween(getAxisY(lastPrice, range, height), 0, height);
   const ticks: AxisTick[] = [];
 
   for (let multiple = Math.ceil(from / step); multiple * step <= to; multiple++) {
@@ -50,12 +52,18 @@ export function createPriceTicks(range: ValueRange, height: number, lastPrice: n
   return ticks;
 }
 
-/** Omits the labels that the left edge would clip, and the invented times after the last bar. */
-export function filterTimeTicks(ticks: AxisTick[], lastTimestamp: number): AxisTick[] {
-  return ticks.filter(
-    ({ coord, value, text }) =>
-      coord >= (text.length * CHARACTER_WIDTH) / 2 && Number(value) <= lastTimestamp,
-  );
+/** Omits the invented times after the last bar, and moves a label inwards from a clipping edge. */
+export function adjustTimeTicks(
+  ticks: AxisTick[],
+  width: number,
+  lastTimestamp: number,
+): AxisTick[] {
+  return ticks
+    .filter(({ value }) => Number(value) <= lastTimestamp)
+    .map((tick) => {
+      const margin = (tick.text.length * CHARACTER_WIDTH) / 2;
+      return { ...tick, coord: clampBetween(tick.coord, margin, width - margin) };
+    });
 }
 
 /** Formats the parts of a time that klinecharts asks for in `template`, such as `MM-DD HH:mm`. */

@@ -18,7 +18,7 @@ export function getDistance(first: Coordinate, second: Coordinate): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
-function clampBetween(value: number, firstLimit: number, secondLimit: number): number {
+export function clampBetween(value: number, firstLimit: number, secondLimit: number): number {
   const min = Math.min(firstLimit, secondLimit);
   const max = Math.max(firstLimit, secondLimit);
   return Math.min(Math.max(value, min), max);

@@ -10,7 +10,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { useRefreshControl } from '../../components/useRefreshControl';
 import { STYLE_DEFAULTS } from '../../domain/settings';
 import { useSettings } from '../../stores/settingsStore';
-import { useAnalyseChart } from '../analysis/useAnalyseChart';
+import { useStartAnalysis } from '../analysis/useStartAnalysis';
 import { StockNewsSection } from '../news/StockNewsSection';
 import { ChartPanel } from './chart/ChartPanel';
 import { useChart } from './chart/useChart';
@@ -32,7 +32,12 @@ export function StockContent({ quote, onRefresh }: StockContentProps): ReactNode
   const refreshControl = useRefreshControl(onRefresh);
   const riskReport = useRiskReport(quote.symbol);
   const chart = useChart(quote, initialRange);
-  const analyseChart = useAnalyseChart();
+  const { startAnalysis, isStarting } = useStartAnalysis();
+
+  function analyseChart(): void {
+    const { symbol, ticker } = quote;
+    chart.page.captureImage((sourceUri) => void startAnalysis({ sourceUri, symbol, ticker }));
+  }
 
   return (
     <>
@@ -54,11 +59,8 @@ export function StockContent({ quote, onRefresh }: StockContentProps): ReactNode
         <Button
           label={t('stock.analyseChart')}
           isDisabled={!isOnline || !chart.page.isRendered}
-          onPress={() =>
-            chart.page.captureImage(
-              (imageUri) => void analyseChart({ imageUri, symbol: quote.symbol }),
-            )
-          }
+          isBusy={isStarting}
+          onPress={analyseChart}
         />
       </View>
     </>
