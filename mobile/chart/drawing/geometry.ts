@@ -3,7 +3,7 @@ import type { Coordinate } from 'klinecharts';
 import type { DrawingTool } from '../../src/domain/drawing';
 
 /** A drawing in pixels. */
-export interface Shape {
+interface Shape {
   tool: DrawingTool;
   start: Coordinate;
   end: Coordinate;

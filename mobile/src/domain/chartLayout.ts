@@ -8,7 +8,6 @@ export const PRESET_LAYOUT_NAMES = ['price', 'priceAndVolume', 'trend', 'momentu
 
 export const INDICATORS = [...PRICE_INDICATORS, ...PANE_INDICATORS] as const;
 
-export type ChartType = (typeof CHART_TYPES)[number];
 export type Indicator = (typeof INDICATORS)[number];
 type PresetLayoutName = (typeof PRESET_LAYOUT_NAMES)[number];
 

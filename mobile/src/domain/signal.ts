@@ -22,14 +22,14 @@ const TIE_TOLERANCE = 1e-9;
 const SCORE_DECIMAL_COUNT = 6;
 
 /** A vote of ±1, scaled by 2. */
-export type Vote = -2 | 0 | 2;
+type Vote = -2 | 0 | 2;
 
 type SignalInputs = Pick<Quote, 'price' | 'rsi14' | 'sma50' | 'macd' | 'macdSignal'>;
 
 /** A vote is null when its input is missing. */
 type Votes = Record<'rsi' | 'sma' | 'macd', Vote | null>;
 
-export interface Signal {
+interface Signal {
   rating: Rating;
   score: number;
   techScore: number;
