@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { dragElement } from './dragByTouch';
 import { openApp } from './openApp';
 
 const SAVED_AT = '2026-07-01T00:00:00.000Z';
@@ -48,4 +49,21 @@ test('mounts only the nearby rows of the last of 50 full watchlists', async ({ p
   const rows = page.getByRole('button', { name: /^S\d+, US/ });
   await rows.first().waitFor();
   expect(await rows.count()).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
+});
+
+test('closes a swiped row that a full watchlist recycles', async ({ page }) => {
+  await page.getByRole('tab', { name: 'Watchlists' }).click();
+  await page.getByRole('button', { name: 'Saved 0, 100 stocks' }).click();
+  const rows = page.getByRole('button', { name: /Unavailable/ });
+
+  await dragElement(rows.first(), [-180, 0]);
+  await page.getByText('S0 removed').waitFor();
+
+  await expect
+    .poll(() =>
+      rows.evaluateAll((elements) =>
+        Math.min(...elements.map((row) => row.getBoundingClientRect().x)),
+      ),
+    )
+    .toBe(0);
 });

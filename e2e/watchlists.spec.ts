@@ -1,23 +1,7 @@
-import { expect, test, type Locator, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
+import { dragElement } from './dragByTouch';
 import { openApp } from './openApp';
-
-const DRAG_STEP_COUNT = 12;
-const DRAG_STEP_DELAY_MS = 40;
-
-async function dragByTouch(page: Page, element: Locator, offset: { x: number; y: number }) {
-  const box = await element.boundingBox();
-  const session = await page.context().newCDPSession(page);
-  for (let stepIndex = 0; stepIndex <= DRAG_STEP_COUNT; stepIndex++) {
-    const progress = stepIndex / DRAG_STEP_COUNT;
-    const x = box.x + box.width / 2 + offset.x * progress;
-    const y = box.y + box.height / 2 + offset.y * progress;
-    const type = stepIndex === 0 ? 'touchStart' : 'touchMove';
-    await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
-    await page.waitForTimeout(DRAG_STEP_DELAY_MS);
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
 
 async function createWatchlist(page: Page, name: string) {
   await page.getByRole('tab', { name: 'Watchlists' }).click();
@@ -41,7 +25,7 @@ test('shows the recycled rows closed after the first is swiped away', async ({ p
   const rows = page.getByRole('button', { name: /market cap/ });
   await expect(rows).toHaveCount(3);
 
-  await dragByTouch(page, rows.first(), { x: -180, y: 0 });
+  await dragElement(rows.first(), [-180, 0]);
 
   await expect
     .poll(() =>
@@ -56,7 +40,7 @@ test('keeps the order of a dragged list after a reload', async ({ page }) => {
   await createWatchlist(page, 'Biotech');
   await page.getByRole('button', { name: 'Back' }).click();
 
-  await dragByTouch(page, page.getByTestId('dragHandle').first(), { x: 0, y: 100 });
+  await dragElement(page.getByTestId('dragHandle').first(), [0, 100]);
   await page.waitForFunction(() =>
     Object.values(localStorage).some((text) => text.includes('"name":"Swing","order":1')),
   );

@@ -10,7 +10,7 @@ export const RISING_COLORS = ['green', 'red'] as const;
 
 export type ThemeSetting = (typeof THEME_SETTINGS)[number];
 export type TradingStyle = (typeof TRADING_STYLES)[number];
-export type RisingColor = (typeof RISING_COLORS)[number];
+type RisingColor = (typeof RISING_COLORS)[number];
 
 /** The settings that the user selects from a list. */
 export type ChoiceSettingName = 'language' | 'theme' | 'risingColor' | 'style' | 'experience';

@@ -1,7 +1,7 @@
 import type { ApiResponse, Quote } from '../api/types';
 import type { Watchlist, WatchlistItem } from './watchlist';
 
-export interface WatchlistEntry extends WatchlistItem {
+interface WatchlistEntry extends WatchlistItem {
   quote: Quote | undefined;
   /** The server does not know the symbol, as after a delisting. */
   isUnknown: boolean;
