@@ -1,8 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { dragByTouch } from './dragByTouch';
 import { openApp } from './openApp';
-
-const DRAG_STEP_COUNT = 10;
 
 /** The `highlight` token of the dark theme, in which drawings are painted. */
 const DRAWING_RGB = [124, 156, 255];
@@ -83,17 +82,9 @@ export class ChartPage {
     return this.body.locator('canvas').evaluateAll(hasColorNear, { x, y, rgb: DRAWING_RGB });
   }
 
-  /** Playwright's own touchscreen can only tap. */
   async dragByTouch([startX, startY], [endX, endY]) {
-    const box = await this.page.locator('iframe').boundingBox();
-    const client = await this.page.context().newCDPSession(this.page);
-    for (let step = 0; step <= DRAG_STEP_COUNT; step++) {
-      const x = box.x + startX + ((endX - startX) * step) / DRAG_STEP_COUNT;
-      const y = box.y + startY + ((endY - startY) * step) / DRAG_STEP_COUNT;
-      const type = step === 0 ? 'touchStart' : 'touchMove';
-      await client.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
-    }
-    await client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    const { x, y } = await this.page.locator('iframe').boundingBox();
+    await dragByTouch(this.page, [x + startX, y + startY], [x + endX, y + endY]);
   }
 
   /** Resolves once the page has received the editor state, which follows the render of the app. */

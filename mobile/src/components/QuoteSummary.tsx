@@ -22,7 +22,7 @@ export function QuoteSummary(fields: QuoteRowFields): ReactNode {
     <View className="flex-row items-center gap-2.5">
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-1.5">
-          <AppText variant="mono" numberOfLines={1}>
+          <AppText variant="mono" className="shrink-0">
             {fields.ticker}
           </AppText>
           <Badge label={fields.badge} />
