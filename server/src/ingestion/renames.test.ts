@@ -38,7 +38,7 @@ describe('storeSymbolRenames', () => {
     expect(rows.map(({ newSymbol }) => newSymbol)).toEqual(['NEWER.US', 'NEWER.US']);
   });
 
-  it('moves nothing when the new symbol is already listed', async () => {
+  it('moves no history when the new symbol is already listed', async () => {
     await ingestStocks(dependencies, [
       { symbol: 'OLD.US', bars: buildBars([1]) },
       { symbol: 'NEW.US', bars: buildBars([2]) },
@@ -56,5 +56,14 @@ describe('storeSymbolRenames', () => {
     await storeSymbolRenames(dependencies, [RENAME]);
 
     expect(await findQuoteRow(dependencies, 'OLD.US')).toBeDefined();
+  });
+
+  it('moves the earlier splits when the new symbol is already listed', async () => {
+    const splits = [buildReverseSplit(10, '2026-03-02')];
+    await ingestStocks(dependencies, [{ symbol: 'OLD.US', splits }, { symbol: 'NEW.US' }]);
+
+    await storeSymbolRenames(dependencies, [RENAME]);
+
+    expect((await findQuoteRow(dependencies, 'NEW.US')).splits).toEqual(splits);
   });
 });

@@ -1,8 +1,10 @@
-import { eq, lt } from 'drizzle-orm';
+import { and, eq, lt, lte, type SQL } from 'drizzle-orm';
+import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 
 import type { CoreDependencies } from '../dependencies.js';
-import type { SymbolRename } from '../providers/market-data-provider.js';
+import type { Split, SymbolRename } from '../providers/market-data-provider.js';
 import { quotes } from '../quotes/tables.js';
+import { resetHistories } from './daily-bars.js';
 import { runMarketTransactions, type MarketTransaction } from './market-transaction.js';
 import { listings, splits, symbolRenames } from './tables.js';
 import { recomputeQuotes } from './update-stocks.js';
@@ -31,31 +33,44 @@ async function recordRename(
   return true;
 }
 
-async function moveStock(
-  transaction: MarketTransaction,
-  { oldSymbol, newSymbol }: SymbolRename,
+async function moveSplits(
+  { database }: MarketTransaction,
+  condition: SQL | undefined,
+  newSymbol: string,
 ): Promise<void> {
-  const { database, market } = transaction;
-  const ticker = newSymbol.slice(0, -`.${market}`.length);
-  await database
-    .update(listings)
-    .set({ symbol: newSymbol, ticker })
-    .where(eq(listings.symbol, oldSymbol));
-  const oldSplits = await database.delete(splits).where(eq(splits.symbol, oldSymbol)).returning();
-  for (const split of oldSplits) {
+  for (const split of await database.delete(splits).where(condition).returning()) {
     await database
       .insert(splits)
       .values({ ...split, symbol: newSymbol })
       .onConflictDoNothing();
   }
-  await database.delete(quotes).where(eq(quotes.symbol, oldSymbol));
+}
+
+async function applyRename(
+  transaction: MarketTransaction,
+  { oldSymbol, newSymbol, date }: SymbolRename,
+): Promise<void> {
+  const { database, market } = transaction;
+  const hasOldSymbol = eq(splits.symbol, oldSymbol);
+  if ((await database.$count(listings, eq(listings.symbol, newSymbol))) === 0) {
+    await database
+      .update(listings)
+      .set({ symbol: newSymbol, ticker: newSymbol.slice(0, -`.${market}`.length) })
+      .where(eq(listings.symbol, oldSymbol));
+    await database.delete(quotes).where(eq(quotes.symbol, oldSymbol));
+    await moveSplits(transaction, hasOldSymbol, newSymbol);
+  } else {
+    await moveSplits(transaction, and(hasOldSymbol, lte(splits.date, date)), newSymbol);
+  }
+  // Bars that arrived under the new symbol before it was listed were not stored.
+  await resetHistories(database, [newSymbol]);
   await recomputeQuotes(transaction, [newSymbol]);
 }
 
 /**
  * Records each rename and moves the stock's data to its new symbol. Call it before
  * `storeListings`: once the new symbol is listed, the old one may belong to another company, so
- * nothing is moved.
+ * only the splits up to the rename are moved.
  */
 export async function storeSymbolRenames(
   dependencies: CoreDependencies,
@@ -66,11 +81,22 @@ export async function storeSymbolRenames(
     .sort((left, right) => left.date.localeCompare(right.date));
   await runMarketTransactions(dependencies, items, async (transaction, marketRenames) => {
     for (const rename of marketRenames) {
-      const isNew = await recordRename(transaction, rename);
-      const isListed = eq(listings.symbol, rename.newSymbol);
-      if (isNew && (await transaction.database.$count(listings, isListed)) === 0) {
-        await moveStock(transaction, rename);
+      if (await recordRename(transaction, rename)) {
+        await applyRename(transaction, rename);
       }
     }
+  });
+}
+
+/** Moves each split up to a rename to the new symbol, because a provider may list either one. */
+export async function applyRenamesToSplits(
+  database: NodePgDatabase,
+  fetchedSplits: Split[],
+): Promise<Split[]> {
+  const renames = await database.select().from(symbolRenames);
+  const renamesByOldSymbol = new Map(renames.map((rename) => [rename.oldSymbol, rename]));
+  return fetchedSplits.map((split) => {
+    const rename = renamesByOldSymbol.get(split.symbol);
+    return rename && split.date <= rename.date ? { ...split, symbol: rename.newSymbol } : split;
   });
 }

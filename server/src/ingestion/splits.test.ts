@@ -10,6 +10,7 @@ import {
 } from '../../test/market-ingestion.js';
 import { setUpTestDependencies } from '../../test/test-dependencies.js';
 import { findSymbolsWithoutHistory } from './daily-bars.js';
+import { storeSymbolRenames } from './renames.js';
 import { storeSplits } from './splits.js';
 
 const dependencies = await setUpTestDependencies();
@@ -84,5 +85,47 @@ describe('storeSplits', () => {
     await storeStockSplits([OTHER_STOCK_SPLIT]);
 
     expect(await loadQuoteSplits()).toHaveLength(1);
+  });
+
+  it("withdraws a split that was its market's only one", async () => {
+    await storeStockSplits([buildReverseSplit(10)]);
+
+    await storeStockSplits([{ ...OTHER_STOCK_SPLIT, symbol: 'OTHER.LSE' }]);
+
+    expect(await loadQuoteSplits()).toEqual([]);
+  });
+
+  it('withdraws nothing for an empty response', async () => {
+    await storeStockSplits([buildReverseSplit(10)]);
+
+    await storeStockSplits([]);
+
+    expect(await loadQuoteSplits()).toEqual([buildReverseSplit(10)]);
+  });
+
+  it("takes a correction of a past split's ratio", async () => {
+    await storeStockSplits([buildReverseSplit(100, '2026-07-09')]);
+
+    await storeStockSplits([buildReverseSplit(10, '2026-07-09')]);
+
+    expect(await loadQuoteSplits()).toEqual([buildReverseSplit(10, '2026-07-09')]);
+  });
+
+  it("applies a split that is listed under the stock's former symbol", async () => {
+    const rename = { oldSymbol: 'OLD.US', newSymbol: TEST_SYMBOL, date: '2026-07-10' };
+    await storeSymbolRenames(dependencies, [rename]);
+
+    await storeStockSplits([{ symbol: 'OLD.US', ...buildReverseSplit(10) }]);
+
+    expect(await loadQuoteSplits()).toEqual([buildReverseSplit(10)]);
+  });
+
+  it('leaves a split after a rename to the company that reuses the symbol', async () => {
+    const rename = { oldSymbol: 'OLD.US', newSymbol: TEST_SYMBOL, date: '2026-07-09' };
+    await storeSymbolRenames(dependencies, [rename]);
+
+    await storeStockSplits([{ symbol: 'OLD.US', ...buildReverseSplit(10) }]);
+
+    expect(await loadQuoteSplits()).toEqual([]);
   });
 });

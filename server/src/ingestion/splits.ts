@@ -1,14 +1,16 @@
-import { and, between, eq, gte } from 'drizzle-orm';
+import { isDeepStrictEqual } from 'node:util';
+
+import { and, between, eq, sql } from 'drizzle-orm';
 
 import { splitIntoBatches } from '../batches.js';
 import type { CoreDependencies } from '../dependencies.js';
-import { getMarketCode } from '../exchanges/exchanges.js';
 import { getMarketDate } from '../exchanges/trading-calendar.js';
 import type { DateRange, Split } from '../providers/market-data-provider.js';
 import { listSymbols } from './collections.js';
 import { resetHistories } from './daily-bars.js';
 import { runMarketTransactions, type MarketTransaction } from './market-transaction.js';
 import { isPositive } from './normalize-bars.js';
+import { applyRenamesToSplits } from './renames.js';
 import { splits } from './tables.js';
 import { recomputeQuotes } from './update-stocks.js';
 
@@ -19,62 +21,70 @@ function isValidSplit({ newShares, oldShares }: Split): boolean {
   return isPositive(newShares) && isPositive(oldShares) && newShares !== oldShares;
 }
 
-function getSplitKey({ symbol, date, newShares, oldShares }: Split): string {
-  return [symbol, date, newShares, oldShares].join(' ');
+function getSplitKey({ symbol, date }: Split): string {
+  return `${symbol} ${date}`;
 }
 
-/** Deletes and returns the splits from today on that are within `range` but no longer listed. */
-async function deleteWithdrawnSplits(
-  { database, market, now }: MarketTransaction,
-  range: DateRange,
-  marketSplits: Split[],
-): Promise<Split[]> {
-  const listedKeys = new Set(marketSplits.map(getSplitKey));
-  const scheduledSplits = await database
-    .select()
-    .from(splits)
-    .where(
-      and(gte(splits.date, getMarketDate(market, now)), between(splits.date, range.from, range.to)),
-    );
-  const withdrawnSplits = scheduledSplits.filter(
-    (split) => getMarketCode(split.symbol) === market && !listedKeys.has(getSplitKey(split)),
-  );
-  for (const { symbol, date } of withdrawnSplits) {
-    await database.delete(splits).where(and(eq(splits.symbol, symbol), eq(splits.date, date)));
-  }
-  return withdrawnSplits;
+function indexSplits(records: Split[]): Map<string, Split> {
+  return new Map(records.map((split) => [getSplitKey(split), split]));
 }
 
-async function storeMarketSplits(
+/** A past split stays, because a provider lists some splits for only a few days. */
+async function deleteScheduledSplits(
   transaction: MarketTransaction,
-  range: DateRange,
-  marketSplits: Split[],
+  unlistedSplits: Split[],
 ): Promise<void> {
   const { database, market, now } = transaction;
-  const withdrawnSplits = await deleteWithdrawnSplits(transaction, range, marketSplits);
-  const newSplits: Split[] = [];
-  for (const batch of splitIntoBatches(marketSplits, ROWS_PER_INSERT)) {
-    newSplits.push(
-      ...(await database.insert(splits).values(batch).onConflictDoNothing().returning()),
-    );
+  const scheduledSplits = unlistedSplits.filter(({ date }) => date >= getMarketDate(market, now));
+  for (const { symbol, date } of scheduledSplits) {
+    await database.delete(splits).where(and(eq(splits.symbol, symbol), eq(splits.date, date)));
   }
-  const today = getMarketDate(market, now);
-  await resetHistories(database, listSymbols(newSplits.filter(({ date }) => date <= today)));
-  await recomputeQuotes(transaction, listSymbols([...withdrawnSplits, ...newSplits]));
+  await recomputeQuotes(transaction, listSymbols(scheduledSplits));
+}
+
+async function upsertSplits(transaction: MarketTransaction, changedSplits: Split[]): Promise<void> {
+  const { database, market, now } = transaction;
+  for (const batch of splitIntoBatches(changedSplits, ROWS_PER_INSERT)) {
+    await database
+      .insert(splits)
+      .values(batch)
+      .onConflictDoUpdate({
+        target: [splits.symbol, splits.date],
+        set: { newShares: sql`excluded.new_shares`, oldShares: sql`excluded.old_shares` },
+      });
+  }
+  const effectiveSplits = changedSplits.filter(({ date }) => date <= getMarketDate(market, now));
+  await resetHistories(database, listSymbols(effectiveSplits));
+  await recomputeQuotes(transaction, listSymbols(changedSplits));
 }
 
 /**
- * Stores the provider's splits for `range`. A market's scheduled splits are replaced, because a
- * company may postpone one. A new past split queues the stock's history to be fetched again.
+ * Stores the provider's splits for `range`. A new or corrected past split queues the stock's
+ * history to be fetched again. A scheduled split that is no longer listed was postponed and is
+ * deleted, unless the response is empty.
  */
 export async function storeSplits(
   dependencies: CoreDependencies,
   range: DateRange,
   fetchedSplits: Split[],
 ): Promise<void> {
-  await runMarketTransactions(
-    dependencies,
-    fetchedSplits.filter(isValidSplit),
-    (transaction, marketSplits) => storeMarketSplits(transaction, range, marketSplits),
+  const { database } = dependencies;
+  const listed = indexSplits(
+    await applyRenamesToSplits(database, fetchedSplits.filter(isValidSplit)),
   );
+  if (listed.size === 0) {
+    return;
+  }
+  const stored = indexSplits(
+    await database
+      .select()
+      .from(splits)
+      .where(between(splits.date, range.from, range.to)),
+  );
+  const unlistedSplits = [...stored.values()].filter((split) => !listed.has(getSplitKey(split)));
+  const changedSplits = [...listed.values()].filter(
+    (split) => !isDeepStrictEqual(split, stored.get(getSplitKey(split))),
+  );
+  await runMarketTransactions(dependencies, changedSplits, upsertSplits);
+  await runMarketTransactions(dependencies, unlistedSplits, deleteScheduledSplits);
 }

@@ -28,4 +28,16 @@ describe('reference data jobs', () => {
 
     expect(calendar.isTradingDay('LSE', '2026-11-26')).toBe(false);
   });
+
+  it.each([
+    ['half of an emoji', 'Mining \ud83d'],
+    ['8,000 characters', Array.from({ length: 2000 }, (_, index) => 1000 + index * 4).join('')],
+  ])('store the sector of a stock whose industry has %s', async (_description, industry) => {
+    const row = { code: 'ZORB', exchange: 'LSE', adjusted_close: 250, sector: 'Energy', industry };
+    server.setResponseBody('screener', { data: [row] });
+
+    await runJobsAt('2026-07-16T06:00:00Z');
+
+    expect((await loadQuote('ZORB.LSE')).sector).toBe('Energy');
+  });
 });

@@ -47,4 +47,32 @@ describe('splits job', () => {
 
     expect(await loadCloses('ZORB.US')).toEqual([21.2, 21.4, 21.6, 21.8, 22]);
   });
+
+  it('records a split that the provider publishes days after its date', async () => {
+    server.market.addStock('ZORB.US');
+    await runJobsAt('2026-07-13T13:00:00Z');
+    server.market.splits.push(SPLIT);
+
+    await runJobsAt('2026-07-14T13:00:00Z');
+
+    expect((await loadQuote('ZORB.US')).riskFlags).toContain('recentReverseSplit');
+  });
+
+  it("takes the provider's restated history after a split that it never lists", async () => {
+    server.market.addStock('ZORB.US');
+    server.market.firstSessionDate = '2026-06-01';
+    server.market.splits.push(SPLIT);
+    server.setInterceptor(({ route, query }) => {
+      if (route === 'calendar/splits') {
+        return { body: { splits: [] } };
+      }
+      return query.type === 'splits' ? { body: [] } : undefined;
+    });
+    await runJobsAt('2026-07-09T11:00:00Z');
+    await runJobsAt('2026-07-09T21:00:00Z');
+
+    await runJobsAt('2026-07-10T13:00:00Z');
+
+    expect(await loadQuote('ZORB.US')).toMatchObject({ previousClose: 21.6 });
+  });
 });

@@ -4,6 +4,8 @@ import { z } from 'zod';
 const PLACEHOLDER_PRICE = 999_999.9999;
 /** In the year 2286. A larger timestamp is in milliseconds. */
 const MAX_UNIX_SECONDS = 1e10;
+/** Keeps an industry name within the size of a PostgreSQL index entry. */
+const MAX_TEXT_LENGTH = 300;
 
 const numericTextSchema = z
   .string()
@@ -39,10 +41,16 @@ export const unixTimeSchema = z
   .transform((seconds) => new Date(seconds * 1000));
 
 /** A ticker or a symbol. A comma would split it in the lists that requests carry. */
-export const codeSchema = z.string().regex(/^[^,\p{Cc}]{1,40}$/u);
+export const codeSchema = z.string().regex(/^[^,\p{Cc}\p{Cs}]{1,40}$/u);
 
-/** Replaces control characters, since PostgreSQL rejects NUL in text. */
+/** Replaces control characters and unpaired surrogates, which PostgreSQL may reject. */
 export const optionalTextSchema = z
   .string()
   .nullish()
-  .transform((text) => text?.replace(/\p{Cc}/gu, ' ').trim() || null);
+  .transform(
+    (text) =>
+      text
+        ?.slice(0, MAX_TEXT_LENGTH)
+        .replace(/[\p{Cc}\p{Cs}]/gu, ' ')
+        .trim() || null,
+  );
