@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { buildBars, SESSION_DATE } from '../../test/bar-builders.js';
+import { buildBars, buildReverseSplit, SESSION_DATE } from '../../test/bar-builders.js';
 import {
   AFTER_NEXT_SESSION,
   buildEndOfDayBar,
@@ -89,6 +89,18 @@ describe('storeEndOfDayBars', () => {
       changePct: null,
       lastTradeDate: SESSION_DATE,
     });
+  });
+
+  it.each([
+    ['restated', 6.75],
+    ['as traded', 2.25],
+  ])('keeps the price scale on a split morning when the last bar is %s', async (_state, close) => {
+    await ingestStocks(dependencies, [{ splits: [buildReverseSplit(3, '2026-07-14')] }]);
+    dependencies.clock.setTime('2026-07-14T10:30:00Z');
+
+    await storeBars([{ close }]);
+
+    expect(await findQuoteRow(dependencies)).toMatchObject({ price: 2.25, changePct: 12.5 });
   });
 });
 

@@ -111,4 +111,13 @@ describe('storeLiveQuotes', () => {
 
     expect(await loadCloses(dependencies)).toEqual([1, 2, 3]);
   });
+
+  it("measures the next session against this session's quote while its bar is missing", async () => {
+    await storeQuote({ price: 4 });
+    dependencies.clock.setTime('2026-07-14T15:00:00Z');
+
+    await storeQuote({ price: 3, quotedAt: '2026-07-14T15:00:00Z' });
+
+    expect((await findQuoteRow(dependencies)).changePct).toBe(-25);
+  });
 });

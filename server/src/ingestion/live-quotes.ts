@@ -4,9 +4,11 @@ import type { DelayedQuote } from '../providers/market-data-provider.js';
 import { indexBySymbol, listSymbols } from './collections.js';
 import type { MarketContext } from './market-context.js';
 import { runMarketTransactions } from './market-transaction.js';
+import { mergeBars } from './merge-bars.js';
 import { isPositive, normalizeVolume } from './normalize-bars.js';
-import type { LiveQuote } from './stored-stocks.js';
-import { updateStocks } from './update-stocks.js';
+import { appendLiveQuote } from './stock-history.js';
+import type { LiveQuote, StoredStock } from './stored-stocks.js';
+import { updateStocks, type StockChanges } from './update-stocks.js';
 
 /** A quote dated further ahead is invalid, and would block every refresh until its time. */
 const MAX_CLOCK_SKEW_MS = HOUR_MS;
@@ -30,6 +32,21 @@ function convertToRow(quote: DelayedQuote, { market, calendar }: MarketContext):
   };
 }
 
+function applyQuote(stock: StoredStock, liveQuote: LiveQuote): StockChanges {
+  const storedQuote = stock.liveQuote ?? liveQuote;
+  if (liveQuote.quotedAt < storedQuote.quotedAt) {
+    return {};
+  }
+  if (liveQuote.sessionDate > storedQuote.sessionDate) {
+    const series = appendLiveQuote(stock);
+    // The earlier session has no daily bar yet, so its last quote serves as the previous close.
+    if (series.liveQuote !== null) {
+      return { liveQuote, history: { ...stock.history, bars: mergeBars([], series.bars) } };
+    }
+  }
+  return { liveQuote };
+}
+
 /**
  * Stores delayed quotes of any markets. A quote without a positive price and volume, or one older
  * than the stored quote, changes nothing.
@@ -42,10 +59,9 @@ export async function storeLiveQuotes(
   const validQuotes = delayedQuotes.filter((quote) => reportsTrade(quote, now));
   const quotesBySymbol = indexBySymbol(validQuotes);
   await runMarketTransactions(dependencies, validQuotes, (transaction, marketQuotes) =>
-    updateStocks(transaction, listSymbols(marketQuotes), ({ listing, liveQuote }) => {
-      const quote = quotesBySymbol.get(listing.symbol);
-      const isLatest = quote && (liveQuote === null || quote.quotedAt >= liveQuote.quotedAt);
-      return isLatest ? { liveQuote: convertToRow(quote, transaction) } : {};
+    updateStocks(transaction, listSymbols(marketQuotes), (stock) => {
+      const quote = quotesBySymbol.get(stock.listing.symbol);
+      return quote ? applyQuote(stock, convertToRow(quote, transaction)) : {};
     }),
   );
 }

@@ -12,22 +12,23 @@ interface PriceStep {
   dateAfter: string;
 }
 
-function matchesPriceRatio(overnightRatio: number, priceRatio: number): boolean {
-  const logStep = Math.log(overnightRatio);
-  return Math.abs(logStep - Math.log(priceRatio)) < Math.abs(logStep) / 2;
+/** Returns true when the overnight move from `previousBar` to `bar` is the ratio of `split`. */
+export function isSplitStep(previousBar: DailyBar, bar: DailyBar, split: SplitRecord): boolean {
+  const priceRatio = getPriceRatio(split);
+  const logStep = Math.log(bar.open / previousBar.close);
+  return (
+    Math.max(priceRatio, 1 / priceRatio) >= MIN_REPAIRABLE_RATIO &&
+    Math.abs(logStep - Math.log(priceRatio)) < Math.abs(logStep) / 2
+  );
 }
 
 function findUnappliedStep(bars: DailyBar[], split: SplitRecord): PriceStep | null {
-  const priceRatio = getPriceRatio(split);
-  if (Math.max(priceRatio, 1 / priceRatio) < MIN_REPAIRABLE_RATIO) {
-    return null;
-  }
   const tradedBars = bars.filter(({ volume }) => volume > 0);
   const splitIndex = tradedBars.findIndex(({ date }) => date >= split.date);
   for (let index = splitIndex; index >= splitIndex - EARLIER_BAR_COUNT; index--) {
     const bar = tradedBars[index];
     const previousBar = tradedBars[index - 1];
-    if (bar && previousBar && matchesPriceRatio(bar.open / previousBar.close, priceRatio)) {
+    if (bar && previousBar && isSplitStep(previousBar, bar, split)) {
       return { dateBefore: previousBar.date, dateAfter: bar.date };
     }
   }

@@ -6,7 +6,6 @@ import { repairSplits } from './split-repair.js';
 import { loadStocks, type LiveQuote, type StoredStock } from './stored-stocks.js';
 
 interface PriceSeries {
-  /** Split-repaired. */
   bars: DailyBar[];
   /** The source of the last bar; null when that is a daily bar. */
   liveQuote: LiveQuote | null;
@@ -32,13 +31,19 @@ function convertToBar({ sessionDate, price, open, high, low, volume }: LiveQuote
   };
 }
 
-export function buildPriceSeries({ history, liveQuote, splits }: StoredStock): PriceSeries {
+/** Returns the stored bars and the live quote's, before split repair. */
+export function appendLiveQuote({ history, liveQuote }: StoredStock): PriceSeries {
   const storedBars = decodeBars(history.bars);
   if (liveQuote === null || isReplacedByBar(liveQuote, storedBars.at(-1))) {
-    return { bars: repairSplits(storedBars, splits), liveQuote: null };
+    return { bars: storedBars, liveQuote: null };
   }
   const earlierBars = storedBars.filter(({ date }) => date !== liveQuote.sessionDate);
-  return { bars: repairSplits([...earlierBars, convertToBar(liveQuote)], splits), liveQuote };
+  return { bars: [...earlierBars, convertToBar(liveQuote)], liveQuote };
+}
+
+export function buildPriceSeries(stock: StoredStock): PriceSeries {
+  const { bars, liveQuote } = appendLiveQuote(stock);
+  return { bars: repairSplits(bars, stock.splits), liveQuote };
 }
 
 /** Returns the bars that the stock's quote is derived from, or none for an unknown symbol. */

@@ -74,4 +74,15 @@ describe('end-of-day job', () => {
 
     expect(await loadCloses('NYSE0.US')).toEqual([1.06, 1.07, 1.08]);
   });
+
+  it('fills in a session whose OTC bars were missing at every scheduled load', async () => {
+    await runJobsAt('2026-07-07T22:00:00Z');
+    server.setResponseBody('eod-bulk-last-day', []);
+    await runJobsAt('2026-07-08T11:00:00Z');
+    server.clearInterceptor();
+
+    await runJobsAt('2026-07-09T11:00:00Z');
+
+    expect(await loadCloses('PINK0.US')).toEqual([1.06, 1.07, 1.08]);
+  });
 });

@@ -17,11 +17,11 @@ export function createEndOfDayJob(market: string): Job {
     prerequisites: [getListingsJobName(market)],
     async run(dependencies, { lastSuccessAt, signal }) {
       const { database, clock } = dependencies;
-      const latestSessionDate = (await loadMarketSessionDates(database)).get(market) ?? null;
+      const exchangeSessionDates = (await loadMarketSessionDates(database)).get(market) ?? [];
       const calendar = await loadTradingCalendar(database);
       const dates = listSessionsToLoad(
         market,
-        { latestSessionDate, lastSuccessAt },
+        { exchangeSessionDates, lastSuccessAt },
         calendar,
         clock.now(),
       );

@@ -5,8 +5,11 @@ import { listSessionsToLoad, scheduleEndOfDay } from './end-of-day-schedule.js';
 
 const calendar = new TradingCalendar([{ market: 'US', date: '2026-07-03', earlyCloseTime: null }]);
 
-function listUsSessions(latestSessionDate, lastSuccessAt, now) {
-  const progress = { latestSessionDate, lastSuccessAt: lastSuccessAt && new Date(lastSuccessAt) };
+function listUsSessions(exchangeSessionDates, lastSuccessAt, now) {
+  const progress = {
+    exchangeSessionDates,
+    lastSuccessAt: lastSuccessAt && new Date(lastSuccessAt),
+  };
   return listSessionsToLoad('US', progress, calendar, new Date(now));
 }
 
@@ -33,32 +36,38 @@ describe('scheduleEndOfDay', () => {
 
 describe('listSessionsToLoad', () => {
   it('returns only the latest session on the first run', () => {
-    expect(listUsSessions(null, null, '2026-07-09T21:00Z')).toEqual(['2026-07-09']);
+    expect(listUsSessions([], null, '2026-07-09T21:00Z')).toEqual(['2026-07-09']);
   });
 
   it('does not repeat a session after its final load', () => {
-    expect(listUsSessions('2026-07-08', '2026-07-09T10:30Z', '2026-07-09T21:00Z')).toEqual([
+    expect(listUsSessions(['2026-07-08'], '2026-07-09T10:30Z', '2026-07-09T21:00Z')).toEqual([
       '2026-07-09',
     ]);
   });
 
   it('skips the weekend in a catch-up', () => {
-    expect(listUsSessions('2026-07-09', '2026-07-10T10:30Z', '2026-07-13T21:00Z')).toEqual([
+    expect(listUsSessions(['2026-07-09'], '2026-07-10T10:30Z', '2026-07-13T21:00Z')).toEqual([
       '2026-07-10',
       '2026-07-13',
     ]);
   });
 
   it('resumes an interrupted catch-up at the latest stored session', () => {
-    expect(listUsSessions('2026-07-08', '2026-06-20T10:30Z', '2026-07-09T21:00Z')).toEqual([
+    expect(listUsSessions(['2026-07-08'], '2026-06-20T10:30Z', '2026-07-09T21:00Z')).toEqual([
       '2026-07-08',
       '2026-07-09',
     ]);
   });
 
   it('does not repeat a holiday that returned no session', () => {
-    expect(listUsSessions('2026-07-02', '2026-07-04T10:30Z', '2026-07-06T21:00Z')).toEqual([
+    expect(listUsSessions(['2026-07-02'], '2026-07-04T10:30Z', '2026-07-06T21:00Z')).toEqual([
       '2026-07-06',
     ]);
+  });
+
+  it('repeats nothing for an exchange that has not advanced in over a week', () => {
+    expect(
+      listUsSessions(['2026-06-30', '2026-07-08'], '2026-07-09T10:30Z', '2026-07-09T21:00Z'),
+    ).toEqual(['2026-07-09']);
   });
 });

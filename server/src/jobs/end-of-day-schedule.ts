@@ -11,9 +11,11 @@ const INCOMPLETE_SESSION_DAY_COUNT = 7;
 /** Has no holidays, so that a wrong holiday entry cannot cause a session to be skipped. */
 const WEEKDAY_CALENDAR = new TradingCalendar();
 
-/** What the worker has loaded for a market. Either value is null before the first load. */
-export interface LoadProgress {
-  latestSessionDate: string | null;
+/** What the worker has loaded for a market. */
+interface LoadProgress {
+  /** The latest complete session of each exchange that has one. */
+  exchangeSessionDates: string[];
+  /** Null before the first load. */
   lastSuccessAt: Date | null;
 }
 
@@ -42,24 +44,31 @@ export function scheduleEndOfDay(market: string): Schedule {
   return (now) => findLatestLoad(market, now).loadTime;
 }
 
+/** Returns the session that every exchange has reached, except one that has stopped advancing. */
+function findCompleteSessionDate(exchangeSessionDates: string[]): string | undefined {
+  const dates = exchangeSessionDates.toSorted();
+  return dates.find((date) =>
+    dates.every((other) => other <= addDays(date, INCOMPLETE_SESSION_DAY_COUNT)),
+  );
+}
+
 /** Returns the latest session, preceded by those that were missed or incomplete. */
 export function listSessionsToLoad(
   market: string,
-  { latestSessionDate, lastSuccessAt }: LoadProgress,
+  { exchangeSessionDates, lastSuccessAt }: LoadProgress,
   calendar: TradingCalendar,
   now: Date,
 ): string[] {
   const lastDate = findLatestLoad(market, now).date;
+  const completeDate = findCompleteSessionDate(exchangeSessionDates);
   const oldestIncompleteDate = addDays(lastDate, -INCOMPLETE_SESSION_DAY_COUNT);
   const dates: string[] = [];
-  for (let date = latestSessionDate ?? lastDate; date < lastDate; date = addDays(date, 1)) {
+  for (let date = completeDate ?? lastDate; date < lastDate; date = addDays(date, 1)) {
     const isMissed =
       WEEKDAY_CALENDAR.isTradingDay(market, date) &&
       getLoadTimes(market, date).some((time) => lastSuccessAt === null || time > lastSuccessAt);
     const isIncomplete =
-      calendar.isTradingDay(market, date) &&
-      date !== latestSessionDate &&
-      date >= oldestIncompleteDate;
+      calendar.isTradingDay(market, date) && date !== completeDate && date >= oldestIncompleteDate;
     if (isMissed || isIncomplete) {
       dates.push(date);
     }

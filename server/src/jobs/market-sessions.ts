@@ -1,15 +1,16 @@
 import type { Database } from '../database/client.js';
 import { EXCHANGES } from '../exchanges/exchanges.js';
+import { appendToGroup } from '../ingestion/collections.js';
 import { loadLatestSessionDates } from '../ingestion/load-status.js';
 
-/** Returns each loaded market's latest session: the latest among its exchanges. */
-export async function loadMarketSessionDates(database: Database): Promise<Map<string, string>> {
+/** Returns the latest sessions of each loaded market's exchanges, in the market table's order. */
+export async function loadMarketSessionDates(database: Database): Promise<Map<string, string[]>> {
   const datesByExchange = await loadLatestSessionDates(database);
-  const datesByMarket = new Map<string, string>();
+  const datesByMarket = new Map<string, string[]>();
   for (const { code, market } of EXCHANGES) {
     const date = datesByExchange.get(code);
-    if (date !== undefined && date > (datesByMarket.get(market) ?? '')) {
-      datesByMarket.set(market, date);
+    if (date !== undefined) {
+      appendToGroup(datesByMarket, market, date);
     }
   }
   return datesByMarket;
