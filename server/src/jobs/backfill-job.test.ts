@@ -117,4 +117,26 @@ describe('backfill job', () => {
     expect(await findSymbolsWithoutHistory(database, 'LSE')).toEqual([]);
     expect(listHistoryRequests().length).toBeLessThan(30);
   });
+
+  it('reaches the symbols that sort after many failing ones', async () => {
+    server.market.addStocks(30, 'US', 'AMEX');
+    server.market.addStock('ZORB.US');
+    failHistoryRequests(/^AMEX/);
+    await runJobsAt(START_TIME);
+
+    await runJobsAt('2026-07-09T11:01:00Z');
+
+    expect(await loadCloses('ZORB.US')).toEqual([1.06, 1.07, 1.08]);
+  });
+
+  it('completes the initial load when only symbols that failed before remain', async () => {
+    server.market.addStock('AAA.US');
+    server.market.addStocks(20, 'US', 'NYSE');
+    failHistoryRequests(/^NYSE/);
+    await runJobsAt(START_TIME);
+
+    await runJobsAt('2026-07-09T11:01:00Z');
+
+    expect(await isInitialLoadComplete(database)).toBe(true);
+  });
 });

@@ -5,6 +5,7 @@ import { isInitialLoadComplete, markInitialLoadComplete } from '../ingestion/loa
 import { vacuumQuotes } from '../quotes/maintenance.js';
 import { recomputeSignalStatistics } from '../signal-statistics/recompute.js';
 import { loadHistoryBatch } from './history-batch.js';
+import { loadFailedSymbols, storeHistoryFailure } from './history-failures.js';
 import { loadMarketSessionDates } from './market-sessions.js';
 import type { Job, JobDependencies } from './scheduler/job.js';
 import { scheduleAtInterval } from './scheduler/schedules.js';
@@ -21,6 +22,8 @@ interface Failures {
 interface PendingHistories {
   market: string;
   symbols: string[];
+  /** True when each of `symbols` failed in an earlier run. */
+  isRetry: boolean;
 }
 
 /**
@@ -37,11 +40,21 @@ async function findPendingHistories(
   markets: string[],
   failures: Failures,
 ): Promise<PendingHistories | null> {
+  const failedSymbols = await loadFailedSymbols(database);
   for (const market of markets) {
     const allSymbols = await findSymbolsWithoutHistory(database, market);
-    const symbols = allSymbols.filter((symbol) => !failures.symbols.has(symbol));
-    if (symbols.length > 0) {
-      return { market, symbols };
+    const symbols = new Set(allSymbols.filter((symbol) => !failures.symbols.has(symbol)));
+    const newSymbols = [...symbols].filter((symbol) => !failedSymbols.has(symbol));
+    if (newSymbols.length > 0) {
+      return { market, symbols: newSymbols, isRetry: false };
+    }
+    // Retries come last, or symbols that always fail would end every run before the others.
+    if (symbols.size > 0) {
+      return {
+        market,
+        symbols: [...failedSymbols].filter((symbol) => symbols.has(symbol)),
+        isRetry: true,
+      };
     }
   }
   return null;
@@ -69,6 +82,7 @@ async function loadNextBatch(
   for (const [symbol, error] of errorsBySymbol) {
     failures.symbols.add(symbol);
     logger.warn({ symbol }, error.message);
+    await storeHistoryFailure(dependencies, symbol);
   }
   if (isMarketFailing) {
     failures.markets.add(market);
@@ -87,7 +101,8 @@ export const backfillJob: Job = {
     for (;;) {
       const markets = await listAvailableMarkets(database, failures);
       const pendingHistories = await findPendingHistories(database, markets, failures);
-      if (markets.includes('US') && pendingHistories?.market !== 'US') {
+      const hasNewUsSymbols = pendingHistories?.market === 'US' && !pendingHistories.isRetry;
+      if (markets.includes('US') && !hasNewUsSymbols) {
         await completeInitialLoad(dependencies);
       }
       if (!pendingHistories) {
