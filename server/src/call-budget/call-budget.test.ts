@@ -47,4 +47,12 @@ describe('createCallBudget', () => {
 
     expect(await sessionBudget.getAvailableCalls()).toBe(100_000);
   });
+
+  it("does not block a new day when the provider's reset lags our clock", async () => {
+    clock.setTime('2026-07-11T00:00:01Z');
+    const charge = await sessionBudget.chargeCalls(1);
+    await charge.markQuotaExhausted();
+
+    expect(await sessionBudget.getAvailableCalls()).toBe(99_999);
+  });
 });

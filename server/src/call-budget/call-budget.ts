@@ -1,11 +1,13 @@
 import type { CoreDependencies } from '../dependencies.js';
-import { HOUR_MS } from '../exchanges/local-time.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../exchanges/local-time.js';
 import { ProviderError } from '../providers/provider-error.js';
 import { calculateAvailableCalls, type CallPurpose } from './allocation.js';
 import { addCalls, loadDailyUsage, tryAddCalls, type DailyUsage } from './daily-usage.js';
 
 /** Counts the requests that the provider refused for quota although our own count allowed them. */
 const REFUSAL_COUNTER = 'quotaRefusals';
+/** Jobs resume at 00:00 UTC, when the provider's clock may still count the previous day. */
+const MAX_QUOTA_RESET_LAG_MS = 5 * MINUTE_MS;
 
 /** Both methods apply to the UTC day of the charge, also when the response arrives after it. */
 export interface Charge {
@@ -51,7 +53,11 @@ export function createCallBudget(
       }
       return {
         refund: () => addCalls(database, key, -callCount),
-        markQuotaExhausted: () => addCalls(database, { budget: REFUSAL_COUNTER, time }, 1),
+        markQuotaExhausted: async () => {
+          if (time.getTime() % DAY_MS > MAX_QUOTA_RESET_LAG_MS) {
+            await addCalls(database, { budget: REFUSAL_COUNTER, time }, 1);
+          }
+        },
       };
     },
 

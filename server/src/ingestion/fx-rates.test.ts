@@ -4,6 +4,7 @@ import { buildBars } from '../../test/bar-builders.js';
 import { findQuoteRow, ingestStocks } from '../../test/market-ingestion.js';
 import { setUpTestDependencies } from '../../test/test-dependencies.js';
 import { findListingCurrencies, storeFxRates } from './fx-rates.js';
+import { fxRates } from './tables.js';
 
 const dependencies = await setUpTestDependencies();
 
@@ -56,6 +57,14 @@ describe('storeFxRates', () => {
     await storePoundRate(0.5);
 
     expect((await findLondonQuote()).priceUsd).toBe(5);
+  });
+
+  it('converts the quotes that an interrupted run left at the previous rate', async () => {
+    await dependencies.database.insert(fxRates).values({ currency: 'GBP', unitsPerUsd: 0.8 });
+
+    await storePoundRate(0.8);
+
+    expect((await findLondonQuote()).priceUsd).toBe(3.125);
   });
 
   it('keeps the stored rate when the new one is 0', async () => {

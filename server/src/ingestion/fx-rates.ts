@@ -1,4 +1,4 @@
-import { ne, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 
 import type { CoreDependencies } from '../dependencies.js';
@@ -22,22 +22,19 @@ export async function storeFxRates(dependencies: CoreDependencies, rates: FxRate
   if (validRates.length === 0) {
     return;
   }
-  const newRate = sql`excluded.units_per_usd`;
-  const changedRates = await database
+  await database
     .insert(fxRates)
     .values(validRates)
     .onConflictDoUpdate({
       target: fxRates.currency,
-      set: { unitsPerUsd: newRate },
-      setWhere: ne(fxRates.unitsPerUsd, newRate),
-    })
-    .returning();
-  const changedCurrencies = new Set(changedRates.map(({ currency }) => currency));
+      set: { unitsPerUsd: sql`excluded.units_per_usd` },
+    });
+  const currencies = new Set(validRates.map(({ currency }) => currency));
   const stocks = await database
     .select({ symbol: listings.symbol, currency: listings.currency })
     .from(listings);
   await recomputeStocks(
     dependencies,
-    stocks.filter(({ currency }) => changedCurrencies.has(getCurrencyUnit(currency).majorCurrency)),
+    stocks.filter(({ currency }) => currencies.has(getCurrencyUnit(currency).majorCurrency)),
   );
 }

@@ -46,11 +46,11 @@ export class EodhdClient {
     rowSchema: RowSchema<Row>,
     bodySchema: z.ZodType<unknown[]> = rowListSchema,
   ): Promise<Row[]> {
-    return this.parseRows(request, await this.fetchBody(request, bodySchema), rowSchema);
+    return this.parseRows(request.route, await this.fetchBody(request, bodySchema), rowSchema);
   }
 
   /** Omits invalid rows. Throws when every row is invalid, which means that the format changed. */
-  parseRows<Row>({ route }: EodhdRequest, rawRows: unknown[], rowSchema: RowSchema<Row>): Row[] {
+  parseRows<Row>(route: string, rawRows: unknown[], rowSchema: RowSchema<Row>): Row[] {
     const results = rawRows.map((rawRow) => rowSchema.safeParse(rawRow));
     const errors = results.flatMap(({ error }) => error ?? []);
     if (errors[0]) {

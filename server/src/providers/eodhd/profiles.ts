@@ -80,7 +80,7 @@ export async function fetchCompanyProfiles(
   while (cursor) {
     const request = buildPageRequest(market, cursor, pageSize);
     const { data: rawRows } = await client.fetchBody(request, screenerBodySchema);
-    const rows = client.parseRows(request, rawRows, screenerRowSchema);
+    const rows = client.parseRows(request.route, rawRows, screenerRowSchema);
     for (const row of rows) {
       const symbol = `${row.code}.${row.exchange}`;
       profilesBySymbol.set(symbol, {

@@ -36,6 +36,13 @@ describe('fetchQuotes', () => {
     expect(server.requests).toHaveLength(3);
   });
 
+  it('keeps the other quotes when the only row of a request is invalid', async () => {
+    server.market.addStocks(20, 'AU');
+    server.market.addStock('BAD.AU', { volume: -1 });
+
+    expect(await provider.fetchQuotes([...server.market.stocksBySymbol.keys()])).toHaveLength(20);
+  });
+
   it('reads an open of 0 as unknown', async () => {
     server.setResponseBody('real-time', { code: 'ZORB.US', timestamp: 1e9, open: 0, close: 2 });
 

@@ -37,15 +37,14 @@ const quoteRowSchema = z
   );
 
 export async function fetchQuotes(client: EodhdClient, symbols: string[]): Promise<DelayedQuote[]> {
-  const quotes: DelayedQuote[] = [];
+  const rawRows: unknown[] = [];
   for (const batch of splitIntoBatches(symbols, SYMBOLS_PER_REQUEST)) {
     const [subject, ...otherSymbols] = batch;
     const query = { s: otherSymbols.join(',') || undefined };
     const request = { route: ROUTE, subject, query, callCount: batch.length };
-    const response = client.fetchRows(request, quoteRowSchema, quotesBodySchema);
-    quotes.push(...(await replaceNotFound(response, [])));
+    rawRows.push(...(await replaceNotFound(client.fetchBody(request, quotesBodySchema), [])));
   }
-  return quotes;
+  return client.parseRows(ROUTE, rawRows, quoteRowSchema);
 }
 
 export function fetchUsListedQuotes(client: EodhdClient): Promise<DelayedQuote[]> {
