@@ -111,6 +111,11 @@ CREATE TABLE "job_states" (
 	"retry_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "history_failures" (
+	"symbol" text PRIMARY KEY NOT NULL,
+	"failed_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "mention_counts" (
 	"symbol" text PRIMARY KEY NOT NULL,
 	"mentions" integer NOT NULL,
