@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { alertStore } from './alertStore';
 import { analysisStore } from './analysisStore';
-import { entitlementStore } from './entitlementStore';
 import { chartLayoutStore } from './chartLayoutStore';
 import { drawingStore } from './drawingStore';
+import { entitlementStore } from './entitlementStore';
 import { moversFilterStore } from './moversFilterStore';
 import type { PersistedStore } from './persistence/PersistedStore';
 import { removeKeys } from './persistence/storageKeys';
@@ -12,16 +12,16 @@ import { discardWrites } from './persistence/writeQueue';
 import { presetRunStore } from './presetRunStore';
 import { presetStore } from './presetStore';
 import { settingsStore } from './settingsStore';
-import { watchlistStore } from './watchlistStore';
 import { uploadConsentStore } from './uploadConsentStore';
 import { usageStore } from './usageStore';
+import { watchlistStore } from './watchlistStore';
 
 const PERSISTED_STORES: PersistedStore[] = [
   alertStore,
   analysisStore,
-  entitlementStore,
   chartLayoutStore,
   drawingStore,
+  entitlementStore,
   moversFilterStore,
   presetRunStore,
   presetStore,
@@ -36,11 +36,12 @@ export async function loadStores(): Promise<void> {
   await Promise.all(PERSISTED_STORES.map((store) => store.load()));
 }
 
-/** Removes every stored record, backup and cached response, and resets the stores. */
+/** Resets the stores, and removes every stored record, backup and cached response. */
 export async function clearStores(): Promise<void> {
-  await discardWrites();
-  await removeKeys([...(await AsyncStorage.getAllKeys())]);
+  // The reset comes first, so that a request that ends meanwhile has no record to write back.
   for (const store of PERSISTED_STORES) {
     store.reset();
   }
+  await discardWrites();
+  await removeKeys([...(await AsyncStorage.getAllKeys())]);
 }

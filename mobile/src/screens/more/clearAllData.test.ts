@@ -6,6 +6,7 @@ import { buildMoverPage } from '../../../test/buildMoverPage';
 import { buildQuote } from '../../../test/buildQuote';
 import { advanceTime, openTab, pressButton, pressControl } from '../../../test/interactions';
 import { createAppWithWatchlists } from '../../../test/launchWatchlists';
+import { checkAlerts } from '../../alerts/checkAlerts';
 import { alertStore } from '../../stores/alertStore';
 
 async function launchUsedApp() {
@@ -36,6 +37,30 @@ describe('Clear all data', () => {
 
     await pressButton('Clear all data');
     await advanceTime(120_000);
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
+  it('leaves no alert when its check ends while storage is being emptied', async () => {
+    const { services } = await launchUsedApp();
+    const multiRemove = AsyncStorage.multiRemove.getMockImplementation();
+    AsyncStorage.multiRemove.mockImplementationOnce(async (keys) => {
+      await multiRemove(keys);
+      await checkAlerts(services);
+    });
+
+    await pressButton('Clear all data');
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
+  it('empties storage even when the system refuses to remove notifications', async () => {
+    const { services } = await launchUsedApp();
+    jest
+      .spyOn(services.notifier, 'clearNotifications')
+      .mockRejectedValue(new Error('Injected error'));
+
+    await pressButton('Clear all data');
 
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });

@@ -16,10 +16,12 @@ export function useClearAllData(): () => Promise<void> {
     // A pending Undo could restore a record.
     dismissToast();
     deleteAllAnalyses(services);
-    await services.backgroundRefresh.setEnabled(false);
-    await services.notifier.clearNotifications();
     queryClient.clear();
-    await clearStores();
+    await Promise.all([
+      clearStores(),
+      services.backgroundRefresh.setEnabled(false),
+      services.notifier.clearNotifications(),
+    ]);
   }
 
   return async () => {
