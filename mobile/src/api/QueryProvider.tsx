@@ -1,10 +1,14 @@
 import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { useServices } from '../services/ServicesContext';
 import { createQueryClient } from './queryClient';
 import { startQueryPersistence } from './queryPersistence';
+
+function updateFocus(appState: AppStateStatus): void {
+  focusManager.setFocused(appState !== 'background');
+}
 
 /** Renders `children` once the stored responses are restored, so their first frame has data. */
 export function QueryProvider({ children }: { children: ReactNode }): ReactNode {
@@ -29,9 +33,9 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactNode 
   );
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      focusManager.setFocused(appState === 'active');
-    });
+    // Android can mount the app again in a process whose last event was `background`.
+    updateFocus(AppState.currentState);
+    const subscription = AppState.addEventListener('change', updateFocus);
     return () => subscription.remove();
   }, []);
 

@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildMoverPage } from '../../test/buildMoverPage';
 import { buildQuote } from '../../test/buildQuote';
-import { advanceTime, pressButton, pullToRefresh } from '../../test/interactions';
+import { advanceTime, pressButton, pullToRefresh, setAppState } from '../../test/interactions';
 import { TestApp } from '../../test/TestApp';
 
 async function launchWithCachedMovers() {
@@ -63,6 +63,37 @@ describe('cold start', () => {
     await app.restart();
 
     expect(await screen.findByText('VRDQ')).toBeVisible();
+  });
+
+  it('refreshes the cached page although the user scrolls to the next one', async () => {
+    const app = await TestApp.create();
+    const buildPage = (symbol) => buildMoverPage([buildQuote({ symbol })], { totalCount: 2 });
+    app.server.setResponse('/movers', ({ offset }) =>
+      offset === 0 ? buildPage('OLD.US') : new Promise(() => undefined),
+    );
+    await app.launch();
+    app.server.setResponse('/movers', async ({ offset }) => {
+      await new Promise((resolve) => setTimeout(resolve, 1000));
+      return buildPage(offset === 0 ? 'FIRST.US' : 'SECOND.US');
+    });
+    jest.setSystemTime(new Date('2026-07-13T12:00:00Z'));
+    await app.restart();
+
+    fireEvent(screen.getByText('OLD'), 'endReached');
+    await advanceTime(5000);
+
+    expect(screen.getByText('FIRST')).toBeVisible();
+    expect(screen.getByText('SECOND')).toBeVisible();
+  });
+
+  it('polls after Android recreates the activity of a process in the background', async () => {
+    const app = await launchWithCachedMovers();
+    await setAppState('background');
+    await app.restart();
+
+    await advanceTime(60_000);
+
+    expect(app.server.getRequests('/movers')).toHaveLength(2);
   });
 });
 

@@ -58,18 +58,26 @@ export function usePagedResource<Data extends Page<unknown>>({
     initialPageParam: 0,
     getNextPageParam: (lastPage, _pages, lastOffset) => getNextOffset(lastPage, lastOffset),
   });
+  const { isRefetching } = query;
   const pages = query.data?.pages;
   const data = useMemo(() => mergePages(pages ?? [], getItemKey), [pages, getItemKey]);
   const status = useResourceStatus(options.queryKey, query);
+
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage || status.failure !== null) {
+      return;
+    }
+    // Cancelling a refresh would leave the old pages in place, under a new `updatedAt`.
+    if (isRefetching) {
+      await query.refetch({ cancelRefetch: false });
+    }
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
 
   return {
     data,
     ...status,
     hasNextPage: query.hasNextPage,
-    loadNextPage: () => {
-      if (query.hasNextPage && !query.isFetchingNextPage && status.failure === null) {
-        void query.fetchNextPage();
-      }
-    },
+    loadNextPage: () => void loadNextPage(),
   };
 }

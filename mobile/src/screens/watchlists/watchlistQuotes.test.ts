@@ -1,4 +1,3 @@
-import { focusManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
 import { buildMoverPage } from '../../../test/buildMoverPage';
@@ -84,8 +83,6 @@ describe('Watchlist rows', () => {
 });
 
 describe('Watchlist refresh', () => {
-  beforeEach(() => focusManager.setFocused(true));
-
   it('requests the whole list once a minute', async () => {
     const app = await launchSwingList([VRDQ, KLTH]);
 
