@@ -46,6 +46,11 @@ const RESTRICTED_SYNTAX = [
     ].join(', '),
     message: 'NativeWind drops className on this component. Use style.',
   },
+  {
+    selector:
+      'JSXOpeningElement[name.name=/^(ActivityIndicator|Image|Switch)$/] > JSXAttribute[name.name=/^aria-/]',
+    message: 'This component ignores aria-* props on a phone. Use an accessibility* prop.',
+  },
 ];
 
 module.exports = defineConfig(

@@ -4,5 +4,5 @@ import type { ReactNode } from 'react';
 import markImage from '../../assets/mark.png';
 
 export function BrandMark({ size }: { size: number }): ReactNode {
-  return <Image aria-hidden source={markImage} style={{ width: size, height: size }} />;
+  return <Image alt="" source={markImage} style={{ width: size, height: size }} />;
 }

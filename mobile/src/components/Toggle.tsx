@@ -14,11 +14,11 @@ export function Toggle({ label, isOn, onChange, isDisabled }: ToggleProps): Reac
   const { colors } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      accessibilityLabel={label}
       value={isOn}
       onValueChange={onChange}
       disabled={isDisabled}
-      aria-disabled={isDisabled}
+      accessibilityState={{ disabled: isDisabled }}
       thumbColor="white"
       trackColor={{ false: colors.borderStrong, true: colors.highlight }}
     />

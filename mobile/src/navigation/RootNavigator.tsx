@@ -52,12 +52,12 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="Search" component={SearchScreen} />
             <Stack.Screen name="WatchlistSearch" component={WatchlistSearchScreen} />
             <Stack.Screen name="AnalysisResult" component={AnalysisResultScreen} />
-            <Stack.Screen name="AnalysisImage" component={AnalysisImageScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
             {/* From iOS 26 a swipe anywhere goes back by default, which would take a chart's pan. */}
             <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
               <Stack.Screen name="StockDetail" component={StockDetailScreen} />
               <Stack.Screen name="FullScreenChart" component={FullScreenChartScreen} />
+              <Stack.Screen name="AnalysisImage" component={AnalysisImageScreen} />
             </Stack.Group>
             <Stack.Screen name="Alerts" component={AlertsScreen} />
             <Stack.Screen name="StockAlerts" component={StockAlertsScreen} />

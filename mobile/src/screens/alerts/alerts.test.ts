@@ -101,6 +101,18 @@ describe('Stock alerts', () => {
     expect(await screen.findByRole('heading', { name: 'VRDQ' })).toBeVisible();
   });
 
+  it('opens the stock of the notification that launched the app', async () => {
+    const app = await createApp();
+    jest.spyOn(app.services.notifier, 'subscribeToPresses').mockImplementationOnce((listener) => {
+      listener('VRDQ.US');
+      return jest.fn();
+    });
+
+    await app.launch();
+
+    expect(screen.getByRole('heading', { name: 'VRDQ' })).toBeVisible();
+  });
+
   it('saves a typed price threshold', async () => {
     await openStockAlerts(await createApp());
 

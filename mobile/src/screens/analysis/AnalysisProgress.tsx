@@ -14,7 +14,7 @@ export function AnalysisProgress({ analysisId }: { analysisId: string }): ReactN
   return (
     <View className="items-center gap-2 px-8 py-12">
       <View className="mb-2 h-14 justify-center">
-        <ActivityIndicator size="large" color={colors.highlight} aria-label={t('common.loading')} />
+        <ActivityIndicator size="large" color={colors.highlight} />
       </View>
       <AppText role="heading" variant="heading">
         {t('analysis.progress.title')}

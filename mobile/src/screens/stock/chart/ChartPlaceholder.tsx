@@ -31,7 +31,9 @@ export function ChartPlaceholder({ candles }: { candles: Resource<CandleSeries> 
         </AppText>
       )}
       {!hasFailed && !isEmpty && (
-        <ActivityIndicator aria-label={t('chart.loading')} color={colors.textTertiary} />
+        <View accessible aria-label={t('chart.loading')}>
+          <ActivityIndicator color={colors.textTertiary} />
+        </View>
       )}
     </View>
   );
