@@ -3,7 +3,7 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 
 import { ApiError } from './api-error.js';
 
-export interface RateLimit {
+interface RateLimit {
   requestCount: number;
   windowSeconds: number;
 }

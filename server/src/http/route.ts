@@ -24,7 +24,7 @@ export interface Route<Dependencies = CoreDependencies> {
   createHandlers: (dependencies: Dependencies) => RequestHandler[];
 }
 
-export interface HttpContext {
+interface HttpContext {
   request: Request;
   response: Response;
 }

@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 
 const DEFAULT_DRAIN_TIMEOUT_MS = 10_000;
 
-export interface ServerOptions {
+interface ServerOptions {
   /** 0 selects a free port. */
   port: number;
   /** Defaults to every network interface. */
