@@ -42,7 +42,11 @@ export function NameSheet({
   }
 
   return (
-    <Sheet title={title} footer={<Button label={t('common.save')} onPress={submitName} />}>
+    <Sheet
+      title={title}
+      hasUnsavedInput={text.trim() !== initialName}
+      footer={<Button label={t('common.save')} onPress={submitName} />}
+    >
       <Field label={t('common.name')} error={error}>
         <Input
           autoFocus

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ScrollContent } from './ScrollContent';
 import { useKeyboardHeight } from './useKeyboardHeight';
+import { useSheetClose } from './useSheetClose';
 
 const TOP_MARGIN = 48;
 
@@ -16,6 +16,8 @@ interface SheetProps {
   title: string;
   /** Actions pinned above the keyboard. */
   footer?: ReactNode;
+  /** Makes closing ask for confirmation. */
+  hasUnsavedInput?: boolean;
   children: ReactNode;
 }
 
@@ -23,9 +25,9 @@ interface SheetProps {
  * The content of a form sheet. The platform sizes the sheet to this view and lifts it above the
  * keyboard, so nothing inside may use `flex-1` vertically.
  */
-export function Sheet({ title, footer, children }: SheetProps): ReactNode {
+export function Sheet({ title, footer, hasUnsavedInput = false, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeSheet = useSheetClose(hasUnsavedInput);
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - useKeyboardHeight() - insets.top - TOP_MARGIN;
 
@@ -35,7 +37,7 @@ export function Sheet({ title, footer, children }: SheetProps): ReactNode {
         <AppText role="heading" variant="heading" numberOfLines={2} className="flex-1">
           {title}
         </AppText>
-        <IconButton icon={X} label={t('common.close')} onPress={() => navigation.goBack()} />
+        <IconButton icon={X} label={t('common.close')} onPress={closeSheet} />
       </View>
       {/* On iOS, a form sheet resizes a scroll view that is its direct native child. */}
       <View collapsable={false} className="shrink">

@@ -14,6 +14,7 @@ interface NumberField {
   };
   /** For `Field`. It is set by `readValue` and cleared by the next edit. */
   error: string | undefined;
+  isEdited: boolean;
   /** Returns the typed number, null when it is empty, or undefined after showing its error. */
   readValue: () => number | null | undefined;
 }
@@ -21,7 +22,8 @@ interface NumberField {
 /** Holds the text and the error of one numeric input. */
 export function useNumberField(initialValue: number | null, rule: NumberRule): NumberField {
   const { t } = useTranslation();
-  const [text, setText] = useState(() => formatNumberInput(initialValue, rule.kind));
+  const initialText = formatNumberInput(initialValue, rule.kind);
+  const [text, setText] = useState(initialText);
   const [error, setError] = useState<string>();
 
   return {
@@ -35,6 +37,7 @@ export function useNumberField(initialValue: number | null, rule: NumberRule): N
       },
     },
     error,
+    isEdited: text !== initialText,
     readValue: () => {
       const result = validateNumberInput(text, rule);
       setError(result.error && t(`common.numberErrors.${result.error}`));

@@ -36,6 +36,7 @@ export function PriceAlertSheet({ navigation, route }: RootScreenProps<'PriceAle
   return (
     <Sheet
       title={`${quote.ticker} · ${t(`alerts.types.${type}`)}`}
+      hasUnsavedInput={priceField.isEdited}
       footer={<Button label={t('common.save')} onPress={saveThreshold} />}
     >
       <Field

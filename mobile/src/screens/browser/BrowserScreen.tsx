@@ -11,10 +11,10 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { getSiteName, isWebUrl } from '../../domain/webUrl';
+import { useHardwareBack } from '../../navigation/useHardwareBack';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { WebViewHandle } from '../../services/webView';
 import { showToast } from '../../stores/toastStore';
-import { useHardwareBack } from './useHardwareBack';
 import { WebPage } from './WebPage';
 
 interface PageState {

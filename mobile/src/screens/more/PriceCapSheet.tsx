@@ -14,7 +14,7 @@ import { settingsStore, useSettings } from '../../stores/settingsStore';
 export function PriceCapSheet({ navigation }: RootScreenProps<'PriceCap'>): ReactNode {
   const { t } = useTranslation();
   const maxPrice = useSettings((settings) => settings.defaultMaxPrice);
-  const { inputProps, error, readValue } = useNumberField(maxPrice, MAX_PRICE_RULE);
+  const { inputProps, error, isEdited, readValue } = useNumberField(maxPrice, MAX_PRICE_RULE);
   const label = t('movers.filter.priceCap');
 
   function savePriceCap(): void {
@@ -29,6 +29,7 @@ export function PriceCapSheet({ navigation }: RootScreenProps<'PriceCap'>): Reac
   return (
     <Sheet
       title={t('settings.priceCap')}
+      hasUnsavedInput={isEdited}
       footer={<Button label={t('common.save')} onPress={savePriceCap} />}
     >
       <Field label={label} hint={t('settings.priceCapHint')} error={error}>

@@ -35,6 +35,7 @@ export function MoversFilterSheet({ navigation }: RootScreenProps<'MoversFilter'
   return (
     <Sheet
       title={t('movers.filter.title')}
+      hasUnsavedInput={priceField.isEdited || volumeField.isEdited || country !== filter.country}
       footer={<Button label={t('movers.filter.apply')} onPress={applyFilter} />}
     >
       <Field label={t('movers.filter.priceCap')} error={priceField.error}>

@@ -17,6 +17,11 @@ export const common = {
   nameTooLong: 'Use {{maxLength}} characters or fewer',
   lastUpdated: 'Last updated {{time}}',
   offlineRefresh: 'You’re offline. Reconnect to refresh.',
+  discard: {
+    title: 'Discard changes?',
+    message: 'What you entered hasn’t been saved.',
+    confirm: 'Discard',
+  },
   failures: {
     offline: {
       title: 'No connection',

@@ -20,6 +20,11 @@ export const common: Translation<typeof english> = {
   nameTooLong: '{{maxLength}}文字以内で入力してください',
   lastUpdated: '最終更新 {{time}}',
   offlineRefresh: 'オフラインです。接続すると更新できます。',
+  discard: {
+    title: '変更を破棄しますか？',
+    message: '入力した内容はまだ保存されていません。',
+    confirm: '破棄',
+  },
   failures: {
     offline: {
       title: 'インターネットに接続されていません',

@@ -20,6 +20,11 @@ export const common: Translation<typeof english> = {
   nameTooLong: '最多 {{maxLength}} 个字符',
   lastUpdated: '最后更新 {{time}}',
   offlineRefresh: '当前离线，联网后才能刷新。',
+  discard: {
+    title: '放弃更改？',
+    message: '你输入的内容尚未保存。',
+    confirm: '放弃',
+  },
   failures: {
     offline: {
       title: '无网络连接',

@@ -20,6 +20,11 @@ export const common: Translation<typeof english> = {
   nameTooLong: '最多 {{maxLength}} 個字元',
   lastUpdated: '上次更新 {{time}}',
   offlineRefresh: '目前離線，連線後才能重新整理。',
+  discard: {
+    title: '要捨棄變更嗎？',
+    message: '你輸入的內容尚未儲存。',
+    confirm: '捨棄',
+  },
   failures: {
     offline: {
       title: '沒有網路連線',
