@@ -2,6 +2,8 @@ import { isExpiredPost, REDDIT_RETENTION_MS, type NewsPage } from '../domain/new
 import type { ApiQuery } from './types';
 import { usePagedResource, type PagedResource } from './usePagedResource';
 
+export const NEWS_KEY = 'news';
+
 export function getNewsItemId({ id }: { id: string }): string {
   return id;
 }
@@ -9,7 +11,7 @@ export function getNewsItemId({ id }: { id: string }): string {
 /** Leaves out the cached Reddit posts that have expired by `now`. */
 export function useNews(query: ApiQuery<'/news'>, now: Date): PagedResource<NewsPage> {
   const { data, ...resource } = usePagedResource<NewsPage>({
-    queryKey: ['news', query],
+    queryKey: [NEWS_KEY, query],
     fetchPage: (api, offset, signal) => api.get('/news', { ...query, offset }, { signal }),
     getItemKey: getNewsItemId,
     gcTime: REDDIT_RETENTION_MS,

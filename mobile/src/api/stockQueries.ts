@@ -1,11 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
+import { NEWS_KEY } from './newsQueries';
 import type { ApiQuery, ApiResponse, Quote } from './types';
 import { useResource, type Resource } from './useResource';
 
 /** The first element of the key of every query whose response changes with the stock's quote. */
 const QUOTE_DERIVED_KEY = 'quoteDerived';
+const CONSENSUS_KEY = 'consensus';
 
 export type CandleRange = ApiQuery<'/candles'>['range'];
 export type CandleSeries = ApiResponse<'/candles'>;
@@ -35,7 +37,7 @@ export function useSignalStatistics(symbol: string): Resource<ApiResponse<'/sign
 
 export function useConsensus(symbol: string): Resource<Consensus> {
   return useResource({
-    queryKey: ['consensus', symbol],
+    queryKey: [CONSENSUS_KEY, symbol],
     fetchData: (api, signal) => api.get('/consensus', { symbol }, { signal }),
   });
 }
@@ -51,4 +53,16 @@ export function useQuoteDerivedRefresh({ symbol, fetchedAt }: Quote): void {
       void queryClient.invalidateQueries({ queryKey: [QUOTE_DERIVED_KEY, symbol] });
     }
   }, [queryClient, symbol, fetchedAt]);
+}
+
+/** Returns a function that requests everything about the stock again, except its quote. */
+export function useRefreshStockData(symbol: string): () => void {
+  const queryClient = useQueryClient();
+  const queryKeys = [
+    [QUOTE_DERIVED_KEY, symbol],
+    [CONSENSUS_KEY, symbol],
+    [NEWS_KEY, { symbol }],
+  ];
+
+  return () => queryKeys.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildQuote } from '../../../test/buildQuote';
-import { pressButton } from '../../../test/interactions';
+import { pressButton, pullToRefresh } from '../../../test/interactions';
 import { buildNewsItem, buildNewsPage, launchNews } from '../../../test/launchNews';
 
 const STOCK_ITEMS = ['First', 'Second', 'Third', 'Fourth'].map((title) => buildNewsItem({ title }));
@@ -53,6 +53,16 @@ describe('News on Stock Detail', () => {
     await openStock([]);
 
     expect(await screen.findByText('No recent news about this stock.')).toBeVisible();
+  });
+
+  it('shows new items after a pull to refresh', async () => {
+    await openStock([]);
+    await screen.findByText('No recent news about this stock.');
+    app.server.setResponse('/news', buildNewsPage(STOCK_ITEMS));
+
+    await pullToRefresh();
+
+    expect(await screen.findByText('First')).toBeVisible();
   });
 
   it('recovers from a server error with Retry', async () => {

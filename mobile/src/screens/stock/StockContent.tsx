@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useRiskReport } from '../../api/stockQueries';
+import { useRefreshStockData, useRiskReport } from '../../api/stockQueries';
 import type { Quote } from '../../api/types';
 import { useIsOnline } from '../../api/useIsOnline';
 import { Button } from '../../components/Button';
@@ -29,7 +29,11 @@ export function StockContent({ quote, onRefresh }: StockContentProps): ReactNode
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const initialRange = useSettings((settings) => STYLE_DEFAULTS[settings.style].chartRange);
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshStockData = useRefreshStockData(quote.symbol);
+  const refreshControl = useRefreshControl(() => {
+    refreshStockData();
+    return onRefresh();
+  });
   const riskReport = useRiskReport(quote.symbol);
   const chart = useChart(quote, initialRange);
   const { startAnalysis, isStarting } = useStartAnalysis();
