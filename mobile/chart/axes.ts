@@ -1,7 +1,7 @@
 import type { AxisTick, FormatDateParams } from 'klinecharts';
 
 import type { Language } from '../src/domain/language';
-import { formatClockTime, formatDate } from '../src/format/date';
+import { formatZonedClockTime, formatDate } from '../src/format/date';
 import { formatPrice, getPriceDecimalCount } from '../src/format/price';
 import { getSessionDate } from './bars';
 import { clampBetween } from './drawing/geometry';
@@ -76,6 +76,6 @@ export function formatAxisTime(
     return String(time.getUTCFullYear());
   }
   const dateText = template.includes('MM') ? formatDate(getSessionDate(timestamp), language) : '';
-  const clockText = template.includes('HH') ? formatClockTime(time, 'UTC') : '';
+  const clockText = template.includes('HH') ? formatZonedClockTime(time, 'UTC') : '';
   return `${dateText} ${clockText}`.trim();
 }

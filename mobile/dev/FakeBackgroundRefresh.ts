@@ -1,4 +1,4 @@
-import type { BackgroundRefresh } from '../src/services/BackgroundRefresh';
+import type { BackgroundRefresh } from '../src/services/backgroundRefresh';
 
 /** Runs the task only when `triggerTask` is called. */
 export class FakeBackgroundRefresh implements BackgroundRefresh {

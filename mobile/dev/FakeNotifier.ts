@@ -1,4 +1,4 @@
-import type { AlertNotification, NotificationPermission, Notifier } from '../src/services/Notifier';
+import type { AlertNotification, NotificationPermission, Notifier } from '../src/services/notifier';
 
 /** Records notifications instead of sending them to the system. */
 export class FakeNotifier implements Notifier {

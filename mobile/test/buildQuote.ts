@@ -1,11 +1,12 @@
 import type { Quote } from '../src/api/types';
+import { getTicker } from '../src/domain/symbol';
 
 /** Returns a closing quote of 2026-07-10. `ticker` follows `symbol` unless it is given. */
 export function buildQuote(fields: Partial<Quote> = {}): Quote {
   const symbol = fields.symbol ?? 'VRDQ.US';
   return {
     symbol,
-    ticker: symbol.slice(0, symbol.lastIndexOf('.')),
+    ticker: getTicker(symbol),
     name: 'Veridaq Therapeutics',
     exchange: 'NASDAQ',
     currency: 'USD',

@@ -5,7 +5,7 @@ export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function pressElement(element) {
+async function pressElement(element) {
   fireEvent.press(element);
   await advanceTime(0);
 }

@@ -1,5 +1,5 @@
 import { getTicker } from '../../src/domain/symbol';
-import type { AlertNotification, NotificationPermission } from '../../src/services/Notifier';
+import type { AlertNotification, NotificationPermission } from '../../src/services/notifier';
 import { showToast } from '../../src/stores/toastStore';
 import { FakeNotifier } from '../FakeNotifier';
 

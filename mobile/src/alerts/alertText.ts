@@ -6,7 +6,7 @@ import type { Language } from '../domain/language';
 import { formatTimestamp } from '../format/date';
 import { formatChangePct, formatCompactNumber } from '../format/number';
 import { formatCurrencyPrice } from '../format/price';
-import type { AlertNotification } from '../services/Notifier';
+import type { AlertNotification } from '../services/notifier';
 
 export function describeAlertCondition({ type, threshold, currency }: Alert, t: TFunction): string {
   return isPriceAlertType(type)

@@ -1,5 +1,6 @@
 import { buildAlert } from '../../test/buildAlert';
 import { buildQuote } from '../../test/buildQuote';
+import { buildSymbols } from '../../test/buildWatchlist';
 import { TestApp } from '../../test/TestApp';
 import { alertStore, listAlerts, updateAlert } from '../stores/alertStore';
 import { checkAlerts } from './checkAlerts';
@@ -156,9 +157,7 @@ describe('checkAlerts', () => {
   });
 
   it('requests 250 symbols in batches of at most 100', async () => {
-    const alerts = Array.from({ length: 250 }, (_, index) =>
-      buildAlert({ symbol: `S${index}.US` }),
-    );
+    const alerts = buildSymbols(250).map((symbol) => buildAlert({ symbol }));
     const app = await createApp({ alerts });
 
     await checkAlerts(app.services);

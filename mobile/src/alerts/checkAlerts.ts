@@ -5,7 +5,7 @@ import { adjustAlertForSplits, shouldFireAlert } from '../domain/alertRules';
 import { isInQuietHours } from '../domain/quietHours';
 import { formatClockTime } from '../format/date';
 import { i18n } from '../i18n/i18n';
-import type { Notifier } from '../services/Notifier';
+import type { Notifier } from '../services/notifier';
 import type { Services } from '../services/Services';
 import { alertStore, listAlerts, updateAlert } from '../stores/alertStore';
 import { flushWrites } from '../stores/persistence/writeQueue';

@@ -6,7 +6,7 @@ import type { ApiBody, ApiPath, ApiQuery, ApiResponse, GetPath, PostPath } from 
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
-type RequestOptions = Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'headers'>;
+type RequestOptions = Pick<AxiosRequestConfig, 'signal' | 'timeout'>;
 
 /** Every method validates the response against the server's contract, or throws an `ApiError`. */
 export interface ApiClient {

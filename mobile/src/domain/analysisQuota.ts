@@ -8,7 +8,7 @@ export const usageCounterSchema = z.object({
   used: z.int().nonnegative(),
 });
 
-export type UsageCounter = z.infer<typeof usageCounterSchema>;
+type UsageCounter = z.infer<typeof usageCounterSchema>;
 
 function getUsedCount({ date, used }: UsageCounter, localDate: string): number {
   return date === localDate ? used : 0;

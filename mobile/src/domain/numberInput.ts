@@ -4,7 +4,7 @@ export type NumberKind = 'decimal' | 'quantity';
 export type NumberInputError = 'notANumber' | 'ambiguousSeparator' | 'tooLarge';
 
 /** `value` is null for empty input. */
-export type NumberInputResult =
+type NumberInputResult =
   { value: number | null; error?: undefined } | { value?: undefined; error: NumberInputError };
 
 const MAX_MAGNITUDE = 1e15;

@@ -11,7 +11,7 @@ export interface NumberRule {
 export type NumberRuleError =
   NumberInputError | 'negative' | 'notPositive' | 'notPercent' | 'notInteger';
 
-export type NumberRuleResult =
+type NumberRuleResult =
   { value: number | null; error?: undefined } | { value?: undefined; error: NumberRuleError };
 
 function findRuleError(

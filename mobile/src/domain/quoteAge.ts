@@ -3,7 +3,7 @@ import type { Quote } from '../api/types';
 /** The provider's delay of up to 20 minutes, plus the 15 minutes between refreshes. */
 const MAX_DELAYED_AGE_MS = 35 * 60_000;
 
-export type QuoteAge = 'delayed' | 'outdated' | 'close';
+type QuoteAge = 'delayed' | 'outdated' | 'close';
 
 /** An `outdated` quote is older than the normal delay although its market is open. */
 export function classifyQuoteAge({ isMarketOpen, quotedAt }: Quote, now: Date): QuoteAge {

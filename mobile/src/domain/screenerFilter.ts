@@ -4,8 +4,6 @@ import type { NumberRule } from './numberRule';
 
 export const CAP_TIERS = ['nano', 'micro', 'small'] as const;
 
-export type CapTier = (typeof CAP_TIERS)[number];
-
 /** The stored format, the form's state and its validation all derive from this table. */
 export const NUMBER_FILTER_RULES = {
   minPrice: { kind: 'decimal' },
@@ -24,7 +22,7 @@ export const NUMBER_FILTER_RULES = {
 
 export type NumberFilterName = keyof typeof NUMBER_FILTER_RULES;
 
-export const NUMBER_FILTER_NAMES = Object.keys(NUMBER_FILTER_RULES) as NumberFilterName[];
+const NUMBER_FILTER_NAMES = Object.keys(NUMBER_FILTER_RULES) as NumberFilterName[];
 
 export const FILTER_RANGES = {
   price: ['minPrice', 'maxPrice'],

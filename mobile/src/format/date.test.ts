@@ -1,4 +1,4 @@
-import { formatClockTime, formatDate, formatTimestamp } from './date';
+import { formatZonedClockTime, formatDate, formatTimestamp } from './date';
 
 const now = new Date(2026, 6, 15, 12, 0);
 
@@ -15,9 +15,11 @@ describe('formatDate', () => {
   });
 });
 
-describe('formatClockTime', () => {
+describe('formatZonedClockTime', () => {
   it('formats the time in the given time zone', () => {
-    expect(formatClockTime(new Date('2026-07-15T04:05:00Z'), 'America/New_York')).toBe('00:05');
+    expect(formatZonedClockTime(new Date('2026-07-15T04:05:00Z'), 'America/New_York')).toBe(
+      '00:05',
+    );
   });
 });
 

@@ -31,8 +31,13 @@ export function formatDate(date: string, language: Language, now = new Date()): 
   });
 }
 
-/** Formats `time` as `HH:MM`, in the device's time zone unless `timeZone` is given. */
-export function formatClockTime(time: Date, timeZone?: string): string {
+/** Formats `time` as `HH:MM` in the device's time zone, whatever its 12-hour setting. */
+export function formatClockTime(time: Date): string {
+  return `${padToTwoDigits(time.getHours())}:${padToTwoDigits(time.getMinutes())}`;
+}
+
+/** Formats `time` as `HH:MM` in the IANA zone `timeZone`. */
+export function formatZonedClockTime(time: Date, timeZone: string): string {
   return time.toLocaleTimeString('en-GB', {
     timeZone,
     hour: '2-digit',

@@ -4,12 +4,12 @@ import type { RefreshControlProps } from 'react-native';
 
 import type { ApiClient } from '../api/client';
 import type { ThemeSetting } from '../domain/settings';
-import type { BackgroundRefresh } from './BackgroundRefresh';
-import type { Notifier } from './Notifier';
+import type { BackgroundRefresh } from './backgroundRefresh';
 import type { Billing } from './billing';
 import type { Confirmation } from './confirmation';
 import type { ResizedImage } from './imageResizer';
 import type { ImageStore } from './imageStore';
+import type { Notifier } from './notifier';
 import type { PhotoPickResult } from './photoPicker';
 import type { WebViewComponent } from './webView';
 

@@ -3,13 +3,13 @@ import { RefreshControl } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import { createApiClient } from '../api/client';
+import { expoBackgroundRefresh } from './backgroundRefresh';
 import { unavailableBilling } from './billing';
 import { requestConfirmation } from './confirmation';
-import { createExpoNotifier } from './createExpoNotifier';
-import { expoBackgroundRefresh } from './expoBackgroundRefresh';
 import { resizeImage } from './imageResizer';
 import { documentImageStore } from './imageStore';
 import { subscribeToNetwork } from './network';
+import { createExpoNotifier } from './notifier';
 import { pickPhoto } from './photoPicker';
 import type { Services } from './Services';
 import { setSystemAppearance } from './systemAppearance';

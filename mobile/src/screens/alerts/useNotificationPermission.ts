@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import type { NotificationPermission } from '../../services/Notifier';
+import type { NotificationPermission } from '../../services/notifier';
 import { useServices } from '../../services/ServicesContext';
 
 export interface NotificationAccess {

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
+import { cancelAnalysis } from '../../analyses/analysisLifecycle';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useTheme } from '../../theme/ThemeProvider';
-import { cancelAnalysis } from './analysisLifecycle';
 
 export function AnalysisProgress({ analysisId }: { analysisId: string }): ReactNode {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { runAnalysis } from '../../analyses/analysisLifecycle';
 import { useIsOnline } from '../../api/useIsOnline';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useServices } from '../../services/ServicesContext';
 import { analysisStore } from '../../stores/analysisStore';
-import { runAnalysis } from './analysisLifecycle';
 import { useAnalysisGate } from './useAnalysisGate';
 
 export function RetryFooter({ analysisId }: { analysisId: string }): ReactNode {

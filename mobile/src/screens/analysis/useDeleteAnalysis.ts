@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { deleteAnalysis } from '../../analyses/analysisLifecycle';
 import type { Analysis } from '../../domain/analysis';
 import { useServices } from '../../services/ServicesContext';
-import { deleteAnalysis } from './analysisLifecycle';
 
 /** Returns a function that asks for confirmation, and resolves to true if it deleted. */
 export function useDeleteAnalysis(): (analysis: Analysis) => Promise<boolean> {

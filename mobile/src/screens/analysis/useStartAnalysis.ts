@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../../services/ServicesContext';
-import { showToast } from '../../stores/toastStore';
-import { uploadConsentStore } from '../../stores/uploadConsentStore';
 import {
   deleteAnalysis,
   prepareAnalysis,
   runAnalysis,
   type ChartSource,
-} from './analysisLifecycle';
+} from '../../analyses/analysisLifecycle';
+import { useServices } from '../../services/ServicesContext';
+import { showToast } from '../../stores/toastStore';
+import { uploadConsentStore } from '../../stores/uploadConsentStore';
 import { useAnalysisGate } from './useAnalysisGate';
 
 interface AnalysisStarter {

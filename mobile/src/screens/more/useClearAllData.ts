@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { deleteAllAnalyses } from '../../analyses/analysisLifecycle';
 import { useServices } from '../../services/ServicesContext';
 import { clearStores } from '../../stores/persistedStores';
 import { dismissToast, showToast } from '../../stores/toastStore';
-import { deleteAllAnalyses } from '../analysis/analysisLifecycle';
 
 /** Returns a function that asks first. The reset settings return the app to onboarding. */
 export function useClearAllData(): () => Promise<void> {

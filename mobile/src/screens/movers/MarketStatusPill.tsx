@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useExchanges } from '../../api/marketQueries';
 import { AppText } from '../../components/AppText';
 import { useCurrentTime } from '../../components/useCurrentTime';
-import { formatClockTime } from '../../format/date';
+import { formatZonedClockTime } from '../../format/date';
 
 /** An older response may predate the open or the close. */
 const MAX_STATUS_AGE_MS = 5 * 60_000;
@@ -32,7 +32,7 @@ export function MarketStatusPill({ country }: { country: string }): ReactNode {
       <AppText variant="monoCaption" color="textSecondary">
         {openExchange
           ? t(country === 'US' ? 'movers.usMarketOpen' : 'movers.marketOpen', {
-              time: formatClockTime(now, openExchange.timeZone),
+              time: formatZonedClockTime(now, openExchange.timeZone),
             })
           : t('movers.marketClosed')}
       </AppText>

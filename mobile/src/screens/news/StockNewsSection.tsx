@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { useNews } from '../../api/newsQueries';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { CardHeading } from '../../components/CardHeading';
+import { RetryNotice } from '../../components/RetryNotice';
 import { TextButton } from '../../components/TextButton';
 import { useCurrentTime } from '../../components/useCurrentTime';
-import { CardHeading } from '../stock/CardHeading';
-import { RetryNotice } from '../stock/RetryNotice';
 import { NewsRow } from './NewsRow';
 
 const PREVIEW_ITEM_COUNT = 3;

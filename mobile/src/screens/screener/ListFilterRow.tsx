@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuRow } from '../../components/MenuRow';
 import type { ListFilterName } from '../../domain/screenerFilter';
-import { LIST_FILTER_TRANSLATORS } from './listFilterLabels';
+import { LIST_FILTER_TRANSLATORS } from './listFilterTranslators';
 import { useScreenerForm } from './ScreenerFormProvider';
 
 export function ListFilterRow({

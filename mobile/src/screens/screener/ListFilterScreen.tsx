@@ -14,7 +14,7 @@ import { TextButton } from '../../components/TextButton';
 import { matchesQuery } from '../../domain/names';
 import { toggleListValue } from '../../domain/screenerForm';
 import type { ScreenerScreenProps } from '../../navigation/routes';
-import { LIST_FILTER_TRANSLATORS } from './listFilterLabels';
+import { LIST_FILTER_TRANSLATORS } from './listFilterTranslators';
 import { useScreenerForm } from './ScreenerFormProvider';
 import { useListFilterOptions, type ListFilterOption } from './useListFilterOptions';
 

@@ -5,6 +5,7 @@ import type { RiskReport } from '../../api/stockQueries';
 import type { Quote } from '../../api/types';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { CardHeading } from '../../components/CardHeading';
 import { useExplanation } from '../../components/useExplanation';
 import { getFloatRotation } from '../../domain/floatRotation';
 import {
@@ -16,7 +17,6 @@ import {
 import { formatCurrencyPrice } from '../../format/price';
 import { getIndustryName, getSectorName } from '../../i18n/marketNames';
 import { useLanguage } from '../../stores/settingsStore';
-import { CardHeading } from './CardHeading';
 import { FigureRow } from './FigureRow';
 
 interface KeyFiguresCardProps {

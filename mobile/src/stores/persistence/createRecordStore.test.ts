@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { failStorageWrites } from '../../../test/failStorageWrites';
 import { createRecordStore } from './createRecordStore';
-import { flushWrites } from './writeQueue';
+import { flushWrites, useWriteStatus } from './writeQueue';
 
 const FIRST_NOTE = { id: 'first', text: 'First' };
 const SECOND_NOTE = { id: 'second', text: 'Second' };
@@ -56,8 +56,9 @@ describe('createRecordStore', () => {
     failStorageWrites();
 
     store.put(FIRST_NOTE);
+    await flushWrites();
 
-    expect(await flushWrites()).toBe(false);
+    expect(useWriteStatus.getState().hasFailedWrite).toBe(true);
   });
 
   it('writes a refused record once storage accepts writes again', async () => {

@@ -4,7 +4,7 @@ import type { PersistedStore } from './PersistedStore';
 import { readRecords, writeRecords, type StoredFormat } from './storedFormat';
 
 /** The state maps each id to its record. */
-export interface RecordStore<Data> extends PersistedStore<Record<string, Data>> {
+interface RecordStore<Data> extends PersistedStore<Record<string, Data>> {
   /** Inserts or replaces each record. */
   put: (...records: Data[]) => void;
   remove: (id: string) => void;

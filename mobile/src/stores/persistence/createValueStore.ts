@@ -5,7 +5,7 @@ import { readRecords, writeRecords, type StoredFormat } from './storedFormat';
 
 const RECORD_ID = 'value';
 
-export interface ValueStore<Value> extends PersistedStore<Value> {
+interface ValueStore<Value> extends PersistedStore<Value> {
   update: (changes: Partial<Value>) => void;
 }
 

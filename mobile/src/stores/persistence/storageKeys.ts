@@ -4,7 +4,7 @@ export const STORE_KEY_PREFIX = 'store/';
 export const BACKUP_KEY_PREFIX = 'backup/';
 export const CACHE_KEY_PREFIX = 'cache/';
 
-export interface StorageEntry {
+interface StorageEntry {
   key: string;
   text: string;
 }

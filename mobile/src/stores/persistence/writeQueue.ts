@@ -8,7 +8,7 @@ export const useWriteStatus = create(() => ({ hasFailedWrite: false }));
 /** The latest unwritten text of each key; null removes the key. */
 const pendingWrites = new Map<string, string | null>();
 
-let latestFlush: Promise<boolean> = Promise.resolve(true);
+let latestFlush = Promise.resolve();
 
 async function writePendingBatch(): Promise<void> {
   const batch = [...pendingWrites];
@@ -35,16 +35,12 @@ async function writeWithEviction(): Promise<void> {
   }
 }
 
-/** Resolves to false when storage refused the writes. They then stay queued for the next flush. */
-export function flushWrites(): Promise<boolean> {
-  latestFlush = latestFlush.then(async () => {
-    const isWritten = await writeWithEviction().then(
-      () => true,
-      () => false,
-    );
-    useWriteStatus.setState({ hasFailedWrite: !isWritten });
-    return isWritten;
-  });
+/** Writes that storage refuses set `hasFailedWrite`, and stay queued for the next flush. */
+export function flushWrites(): Promise<void> {
+  latestFlush = latestFlush.then(writeWithEviction).then(
+    () => useWriteStatus.setState({ hasFailedWrite: false }),
+    () => useWriteStatus.setState({ hasFailedWrite: true }),
+  );
   return latestFlush;
 }
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { RetryNotice } from '../../../components/RetryNotice';
 import { getChartHeight } from '../../../domain/chartLayout';
-import { RetryNotice } from '../RetryNotice';
 import { ChartToolbar } from './ChartToolbar';
 import { DrawingToolbar } from './DrawingToolbar';
 import { FallbackChart } from './FallbackChart';

@@ -5,8 +5,8 @@ import { ActivityIndicator, View } from 'react-native';
 import type { CandleSeries } from '../../../api/stockQueries';
 import type { Resource } from '../../../api/useResource';
 import { AppText } from '../../../components/AppText';
+import { RetryNotice } from '../../../components/RetryNotice';
 import { useTheme } from '../../../theme/ThemeProvider';
-import { RetryNotice } from '../RetryNotice';
 
 /** Covers the chart's area with its loading, empty, error or offline state. */
 export function ChartPlaceholder({ candles }: { candles: Resource<CandleSeries> }): ReactNode {

@@ -3,7 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
 import Rows4 from 'lucide-react-native/icons/rows-4';
 import Slash from 'lucide-react-native/icons/slash';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -63,7 +63,7 @@ export function DrawingToolbar({
         {selectedIndex !== null && (
           <IconButton
             variant="plain"
-            icon={Trash2}
+            icon={Trash}
             color="danger"
             label={t('chart.deleteDrawing')}
             onPress={() => deleteDrawings('selected')}

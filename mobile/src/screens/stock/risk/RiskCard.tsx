@@ -7,10 +7,10 @@ import type { RiskReport } from '../../../api/stockQueries';
 import type { Resource } from '../../../api/useResource';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { CardHeading } from '../../../components/CardHeading';
 import { Icon } from '../../../components/Icon';
+import { RetryNotice } from '../../../components/RetryNotice';
 import { useLanguage } from '../../../stores/settingsStore';
-import { CardHeading } from '../CardHeading';
-import { RetryNotice } from '../RetryNotice';
 import { describeRiskFlag } from './describeRiskFlag';
 
 interface RiskCardProps {

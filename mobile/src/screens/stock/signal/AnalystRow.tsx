@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Consensus } from '../../../api/stockQueries';
 import type { Resource } from '../../../api/useResource';
+import { RetryNotice } from '../../../components/RetryNotice';
 import { RATING_SCORES } from '../../../domain/signal';
 import { formatCurrencyPrice } from '../../../format/price';
-import { RetryNotice } from '../RetryNotice';
 import { VoteRow } from './VoteRow';
 
 interface AnalystRowProps {

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { FailureReason } from '../../api/useResourceStatus';
-import { AppText } from '../../components/AppText';
-import { TextButton } from '../../components/TextButton';
+import type { FailureReason } from '../api/useResourceStatus';
+import { AppText } from './AppText';
+import { TextButton } from './TextButton';
 
 interface RetryNoticeProps {
   message: string;

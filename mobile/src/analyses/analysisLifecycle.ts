@@ -1,12 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 
-import { ApiError } from '../../api/ApiError';
-import { requestAnalysis } from '../../api/requestAnalysis';
-import type { Analysis, AnalysisInput } from '../../domain/analysis';
-import type { Services } from '../../services/Services';
-import { analysisStore } from '../../stores/analysisStore';
-import { settingsStore } from '../../stores/settingsStore';
-import { countDoneAnalysis } from '../../stores/usageStore';
+import { ApiError } from '../api/ApiError';
+import { requestAnalysis } from '../api/requestAnalysis';
+import type { Analysis, AnalysisInput } from '../domain/analysis';
+import type { Services } from '../services/Services';
+import { analysisStore } from '../stores/analysisStore';
+import { settingsStore } from '../stores/settingsStore';
+import { countDoneAnalysis } from '../stores/usageStore';
 
 export interface ChartSource extends Pick<AnalysisInput, 'ticker' | 'symbol'> {
   /** A file or data URI. */

@@ -1,7 +1,7 @@
 import { registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
-import { expoBackgroundRefresh } from './expoBackgroundRefresh';
+import { expoBackgroundRefresh } from './backgroundRefresh';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({

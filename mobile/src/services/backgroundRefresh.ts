@@ -1,7 +1,12 @@
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
-import type { BackgroundRefresh } from './BackgroundRefresh';
+/** The periodic task that the system runs while the app is not in the foreground. */
+export interface BackgroundRefresh {
+  /** Must be called at module scope, because the task can run without a React tree. */
+  defineTask(runTask: () => Promise<void>): void;
+  setEnabled(isEnabled: boolean): Promise<void>;
+}
 
 const TASK_NAME = 'check-alerts';
 

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
-import { createExpoNotifier } from './createExpoNotifier';
+import { createExpoNotifier } from './notifier';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
