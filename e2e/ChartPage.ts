@@ -43,17 +43,17 @@ export class ChartPage {
     this.page = page;
   }
 
-  /** Opens the top gainer. `series` replaces its candles when given. */
+  /** Opens the top gainer that has every indicator. `series` replaces its candles when given. */
   static async open(page: Page, series?: object) {
     await page.addInitScript(recordCanvasText);
     if (series) {
       await page.route('**/candles?*', (route) => route.fulfill({ json: series }));
     }
+    const moversResponse = page.waitForResponse('**/movers?*', { timeout: 0 });
     await openApp(page, { theme: 'dark', style: 'swing' });
-    await page
-      .getByRole('button', { name: /volume/ })
-      .first()
-      .click();
+    const { items } = await (await moversResponse).json();
+    const { ticker, name } = items.find(({ rsi14, sma50 }) => rsi14 !== null && sma50 !== null);
+    await page.getByRole('button', { name: `${ticker}, ${name}` }).click();
     const chart = new ChartPage(page);
     await chart.waitForPaint();
     return chart;

@@ -20,11 +20,11 @@ describe('calculateRsi', () => {
     expect(calculateRsi(buildReferenceBars(barCount)).at(-1).rsi).toBeCloseTo(expectedRsi, 10);
   });
 
-  it('is undefined for 14 bars', () => {
+  it('is NaN for 14 bars', () => {
     expect(calculateRsi(buildReferenceBars(14)).at(-1).rsi).toBeNaN();
   });
 
-  it('is undefined when the last 15 closes are 0.0001', () => {
+  it('is NaN when the last 15 closes are 0.0001', () => {
     const bars = [{ close: 0.0002 }, ...Array(15).fill({ close: 0.0001 })];
 
     expect(calculateRsi(bars).at(-1).rsi).toBeNaN();
@@ -44,7 +44,7 @@ describe('calculateMacd', () => {
     });
   });
 
-  it('is undefined for 33 bars', () => {
+  it('is NaN for 33 bars', () => {
     expect(calculateMacd(buildReferenceBars(33)).at(-1).macd).toBeNaN();
   });
 });

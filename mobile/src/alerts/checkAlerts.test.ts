@@ -113,6 +113,14 @@ describe('checkAlerts', () => {
     expect(listAlerts()).toMatchObject([{ threshold: 5, lastFiredAt: null }]);
   });
 
+  it('sends no notification during quiet hours', async () => {
+    const app = await createApp({ settings: QUIET_HOURS });
+
+    await checkAlerts(app.services);
+
+    expect(listNotifiedSymbols(app)).toEqual([]);
+  });
+
   it('leaves lastFiredAt unset during quiet hours', async () => {
     const app = await createApp({ settings: QUIET_HOURS });
 

@@ -13,7 +13,7 @@ async function launchWithCachedMovers() {
   return app;
 }
 
-describe('Offline movers', () => {
+describe('Acceptance check 9: Offline movers', () => {
   it('shows the cached rows with the "Last updated" banner', async () => {
     const app = await launchWithCachedMovers();
 

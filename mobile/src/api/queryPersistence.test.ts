@@ -58,6 +58,7 @@ describe('startQueryPersistence', () => {
   it('stores at most 2 million characters of 3 MB of responses', async () => {
     await cacheThreeMegabytes(await startQueryClient());
 
+    // Each entry has slightly more than 100,000 characters.
     expect(await AsyncStorage.getAllKeys()).toHaveLength(19);
   });
 

@@ -9,7 +9,7 @@ describe('checkAddition', () => {
   it.each([
     [99, 'added'],
     [100, 'full'],
-  ])('rates an addition to a list of %d items as %s', (itemCount, expectedResult) => {
+  ])('reports an addition to a list of %d items as %s', (itemCount, expectedResult) => {
     expect(checkAddition(buildWatchlist(buildSymbols(itemCount)), 'VRDQ.US')).toBe(expectedResult);
   });
 

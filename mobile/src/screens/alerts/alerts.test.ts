@@ -41,7 +41,7 @@ async function runBackgroundTask(app) {
   await act(() => app.services.backgroundRefresh.triggerTask());
 }
 
-describe('Volume alert', () => {
+describe('Acceptance check 12: Volume alert', () => {
   async function runSurgeInBackground() {
     const app = await createApp();
     await openStockAlerts(app);

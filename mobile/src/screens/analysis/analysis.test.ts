@@ -4,8 +4,8 @@ import { buildAnalysisResult, SECTION_TITLE_BY_KEY } from '../../../test/buildAn
 import { advanceTime, pressButton, typeText } from '../../../test/interactions';
 import { analyseScreenshot, getSentForms, launchAnalysis } from '../../../test/launchAnalysis';
 
-describe('Analysis result', () => {
-  it('shows 8 sections, confidence and trend, and leaves 2 analyses', async () => {
+describe('Acceptance check 6: Analysis result', () => {
+  it('shows 8 sections, the confidence and the trend', async () => {
     await launchAnalysis();
 
     await analyseScreenshot();
@@ -15,7 +15,14 @@ describe('Analysis result', () => {
     }
     expect(screen.getByText('72%')).toBeOnTheScreen();
     expect(screen.getByText('Uptrend')).toBeOnTheScreen();
+  });
+
+  it('leaves 2 free analyses', async () => {
+    await launchAnalysis();
+
+    await analyseScreenshot();
     await pressButton('Back');
+
     expect(screen.getByText('2 free analyses left today')).toBeOnTheScreen();
   });
 });

@@ -10,8 +10,8 @@ async function openFailedAnalysis() {
   return app;
 }
 
-describe('Failed analysis', () => {
-  it('offers Retry after a timeout and leaves the counter unchanged', async () => {
+describe('Acceptance check 7: Failed analysis', () => {
+  it('offers Retry after a timeout', async () => {
     const app = await launchAnalysis();
     app.server.setTimeoutError('/analyses');
 
@@ -19,7 +19,15 @@ describe('Failed analysis', () => {
 
     expect(screen.getByText('The analysis took too long')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();
+  });
+
+  it('leaves the counter unchanged after a timeout', async () => {
+    const app = await launchAnalysis();
+    app.server.setTimeoutError('/analyses');
+
+    await analyseScreenshot();
     await pressButton('Back');
+
     expect(screen.getByText('3 free analyses left today')).toBeOnTheScreen();
   });
 

@@ -14,7 +14,7 @@ async function doublePressButton(name) {
   await advanceTime(0);
 }
 
-describe('Free limit', () => {
+describe('Acceptance check 5: Free limit', () => {
   it('opens the Paywall after 3 done analyses', async () => {
     await launchAnalysis();
     for (let doneCount = 0; doneCount < 3; doneCount += 1) {

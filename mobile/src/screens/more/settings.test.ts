@@ -25,7 +25,7 @@ async function savePriceCap(text) {
   await pressButton('Save');
 }
 
-describe('Language switch', () => {
+describe('Acceptance check 10: Language switch', () => {
   beforeEach(async () => {
     await launchMore();
     await selectSetting(/^Language/, '日本語');

@@ -27,7 +27,7 @@ async function completeOnboarding(profileOption) {
   await pressButton('Continue');
 }
 
-describe('Risk notice', () => {
+describe('Acceptance check 1: Risk notice', () => {
   it('keeps Continue disabled until the notice is accepted', async () => {
     await launchFreshInstall();
     await advanceToRiskNotice();

@@ -23,7 +23,7 @@ async function reinstallApp(app) {
   await restartOnAnalysisTab(app);
 }
 
-describe('Lifetime unlock', () => {
+describe('Acceptance check 11: Lifetime unlock', () => {
   it('shows Unlimited after the purchase', async () => {
     await launchAnalysis();
 

@@ -23,7 +23,7 @@ async function loadSubDollarPreset() {
   await pressButton(/^Sub-dollar/i);
 }
 
-describe('Save a preset', () => {
+describe('Acceptance check 2: Save a preset', () => {
   it('reloads the same values from the list after a restart', async () => {
     const app = await launchScreener();
     await typeText('Price (USD), maximum', '1');

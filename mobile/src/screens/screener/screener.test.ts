@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { launchScreener } from '../../../test/launchScreener';
 import { pressButton, pressControl, typeText } from '../../../test/interactions';
 
-describe('Filter validation', () => {
+describe('Acceptance check 3: Filter validation', () => {
   async function runInvertedPriceRange() {
     const app = await launchScreener();
     await typeText('Price (USD), minimum', '5');

@@ -23,7 +23,7 @@ async function openSheetFromStockDetail() {
   await pressButton('Add to watchlist');
 }
 
-describe('Watchlist add', () => {
+describe('Acceptance check 4: Watchlist add', () => {
   it('shows "Already in this list" on the second add from Stock Detail', async () => {
     await launchMovers();
     await openTab('Watchlists');

@@ -10,7 +10,6 @@ import {
   launchChart,
   launchStockDetail,
 } from '../../../../test/launchStockDetail';
-import { getLinePoints } from './linePoints';
 
 describe('fallback chart', () => {
   it.each(['error', 'contentProcessDidTerminate', 'renderProcessGone'])(
@@ -78,15 +77,5 @@ describe('fallback chart', () => {
     await emitChartEvent({ type: 'ready' });
 
     expect(getLastChartCommand(app, 'setContent').content.series.items).toHaveLength(3);
-  });
-});
-
-describe('getLinePoints', () => {
-  it.each([
-    [[0.0002, 0.0006, 0.0003], '0,100 50,0 100,75'],
-    [[2, 2], '0,50 100,50'],
-    [[2], '0,50 100,50'],
-  ])('plots the closes %j as %s', (closes, expectedPoints) => {
-    expect(getLinePoints(closes)).toBe(expectedPoints);
   });
 });

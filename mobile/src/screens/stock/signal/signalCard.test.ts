@@ -11,14 +11,21 @@ import {
 const BULLISH_FIELDS = { rsi14: 25, price: 2.1, sma50: 2, macd: 0.02, macdSignal: 0.01 };
 const RSI_EXPLANATION = /Under 30 after a fast fall/;
 
-describe('signal card', () => {
-  it('Signal rating: three positive votes and a buy consensus rate strong buy at 1.6', async () => {
+describe('Acceptance check 8: Signal rating', () => {
+  it('rates three positive votes and a buy consensus as strong buy at 1.6', async () => {
     const app = await createStockApp(BULLISH_FIELDS);
     setConsensus(app, 'buy');
 
     await launchStockDetail(app);
 
     expect(getFigure('Strong buy')).toHaveTextContent('Score +1.6Strong buy');
+  });
+});
+
+describe('signal card', () => {
+  it('says that the signal is not financial advice', async () => {
+    await launchStockDetail(await createStockApp());
+
     expect(screen.getByText('Not financial advice')).toBeOnTheScreen();
   });
 
