@@ -25,7 +25,7 @@ export const privacy = {
     },
     websites: {
       title: 'News and Reddit pages',
-      body: 'An article opens on its publisher’s website, which sees your IP address and has its own privacy policy.',
+      body: 'An article opens on its publisher’s website, which sees your IP address and has its own privacy policy. On Android, a website can keep its own data on this phone until you clear the app’s storage in the system settings.',
     },
     purchases: {
       title: 'Purchases',

@@ -28,7 +28,7 @@ export const privacy: Translation<typeof english> = {
     },
     websites: {
       title: 'ニュースとRedditのページ',
-      body: '記事は配信元のウェブサイトで開きます。配信元にはIPアドレスが伝わり、配信元のプライバシーポリシーが適用されます。',
+      body: '記事は配信元のウェブサイトで開きます。配信元にはIPアドレスが伝わり、配信元のプライバシーポリシーが適用されます。Androidでは、システム設定でアプリのストレージを消去するまで、サイト独自のデータがこの端末に残ることがあります。',
     },
     purchases: {
       title: '購入',

@@ -28,7 +28,7 @@ export const privacy: Translation<typeof english> = {
     },
     websites: {
       title: '资讯和 Reddit 网页',
-      body: '文章在发布方的网站上打开，该网站能看到你的 IP 地址，并适用其自己的隐私政策。',
+      body: '文章在发布方的网站上打开，该网站能看到你的 IP 地址，并适用其自己的隐私政策。在 Android 上，网站可能会在本机保留自己的数据，直到你在系统设置中清除本应用的存储空间。',
     },
     purchases: {
       title: '购买',

@@ -28,7 +28,7 @@ export const privacy: Translation<typeof english> = {
     },
     websites: {
       title: '新聞與 Reddit 網頁',
-      body: '文章會在發布者的網站開啟，該網站看得到你的 IP 位址，並適用其本身的隱私權政策。',
+      body: '文章會在發布者的網站開啟，該網站看得到你的 IP 位址，並適用其本身的隱私權政策。在 Android 上，網站可能會在這支手機保留自己的資料，直到你在系統設定中清除 App 的儲存空間。',
     },
     purchases: {
       title: '購買',
