@@ -3,10 +3,10 @@ import { fileURLToPath } from 'node:url';
 
 import { systemClock, type Clock } from '../src/clock.js';
 import type { CoreDependencies } from '../src/dependencies.js';
-import { loadMarkets } from '../src/ingestion/load-markets.js';
 import type { MarketDataProvider } from '../src/providers/market-data-provider.js';
 import type { DevConfig } from './config.js';
 import { getDirectoryFingerprint } from './directory-fingerprint.js';
+import { loadMarkets } from './load-markets.js';
 import { refreshSampleNews } from './news/refresh-sample-news.js';
 import { loadReplayMarket } from './replay/replay-market.js';
 import { SampleMarketProvider } from './sample-market/sample-market-provider.js';

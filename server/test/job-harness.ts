@@ -1,13 +1,11 @@
-import { eq } from 'drizzle-orm';
 import { beforeEach } from 'vitest';
 
-import { loadDailyBars } from '../src/ingestion/stock-history.js';
 import { createJobDependencies } from '../src/jobs/job-dependencies.js';
 import { findDueJobs, runJob } from '../src/jobs/scheduler/job-runner.js';
 import type { Job } from '../src/jobs/scheduler/job.js';
 import { createLogger } from '../src/logger.js';
-import { quotes } from '../src/quotes/tables.js';
 import { setUpEodhdServer } from './eodhd/set-up-provider.js';
+import { findQuoteRow, loadCloses } from './market-ingestion.js';
 import { setUpTestDependencies } from './test-dependencies.js';
 
 /** Runs `jobs` on a fake clock against the fake EODHD server, without the queue. */
@@ -33,14 +31,13 @@ export async function setUpJobHarness(jobs: Job[]) {
     }
   }
 
-  async function loadQuote(symbol: string) {
-    const [quote] = await database.select().from(quotes).where(eq(quotes.symbol, symbol));
-    return quote;
-  }
-
-  async function loadCloses(symbol: string) {
-    return (await loadDailyBars(database, symbol)).map(({ close }) => close);
-  }
-
-  return { dependencies, databaseUrl, server, logLines, runJobsAt, loadQuote, loadCloses };
+  return {
+    dependencies,
+    databaseUrl,
+    server,
+    logLines,
+    runJobsAt,
+    loadQuote: (symbol: string) => findQuoteRow(dependencies, symbol),
+    loadCloses: (symbol: string) => loadCloses(dependencies, symbol),
+  };
 }

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
+import { groupBy } from '../src/collections.js';
 import { getMarketCode } from '../src/exchanges/exchanges.js';
-import { groupBy } from '../src/ingestion/collections.js';
 import { getHistoryRange, storeDailyBars } from '../src/ingestion/daily-bars.js';
 import { storeEndOfDayBars } from '../src/ingestion/end-of-day.js';
 import { storeListings } from '../src/ingestion/listings.js';

@@ -1,7 +1,7 @@
 import type { Clock } from '../../src/clock.js';
-import { MINUTE_MS } from '../../src/exchanges/local-time.js';
 import type { Listing, NewsProvider } from '../../src/providers/market-data-provider.js';
 import type { RedditProvider } from '../../src/providers/reddit-provider.js';
+import { MINUTE_MS } from '../../src/time.js';
 import { getItem } from '../sample-market/get-item.js';
 import { SeededRandom } from '../sample-market/random.js';
 import { HEADLINE_PREDICATES, listComments, listPostTitles } from './sample-texts.js';

@@ -5,9 +5,9 @@ import { gzipSync } from 'node:zlib';
 
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { loadMarkets } from '../../src/ingestion/load-markets.js';
 import { findQuoteRow } from '../../test/market-ingestion.js';
 import { setUpTestDependencies } from '../../test/test-dependencies.js';
+import { loadMarkets } from '../load-markets.js';
 import { loadReplayMarket } from './replay-market.js';
 
 const dependencies = await setUpTestDependencies();

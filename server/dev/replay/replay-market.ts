@@ -1,8 +1,8 @@
 import type { Clock } from '../../src/clock.js';
 import { ConfigError } from '../../src/config.js';
-import { HOUR_MS } from '../../src/exchanges/local-time.js';
 import { TradingCalendar } from '../../src/exchanges/trading-calendar.js';
 import type { MarketDataProvider } from '../../src/providers/market-data-provider.js';
+import { HOUR_MS } from '../../src/time.js';
 import { readReplayFiles } from './replay-files.js';
 import { ReplayProvider } from './replay-provider.js';
 

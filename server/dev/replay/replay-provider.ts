@@ -1,22 +1,23 @@
-import { addDays } from '../../src/exchanges/local-time.js';
+import { groupBy, indexBySymbol } from '../../src/collections.js';
 import { TradingCalendar } from '../../src/exchanges/trading-calendar.js';
 import { decodeBars } from '../../src/ingestion/bar-encoding.js';
-import { groupBy, indexBySymbol } from '../../src/ingestion/collections.js';
-import type {
-  CompanyProfile,
-  DailyBar,
-  DateRange,
-  DelayedQuote,
-  EndOfDayBar,
-  Fundamentals,
-  FxRate,
-  IntradayBar,
-  Listing,
-  MarketDataProvider,
-  MarketHoliday,
-  Split,
-  SymbolRename,
+import {
+  NO_FUNDAMENTALS,
+  type CompanyProfile,
+  type DailyBar,
+  type DateRange,
+  type DelayedQuote,
+  type EndOfDayBar,
+  type Fundamentals,
+  type FxRate,
+  type IntradayBar,
+  type Listing,
+  type MarketDataProvider,
+  type MarketHoliday,
+  type Split,
+  type SymbolRename,
 } from '../../src/providers/market-data-provider.js';
+import { addDays } from '../../src/time.js';
 import type { ReplayData, ReplayStock } from './replay-files.js';
 
 function selectWithinRange<Item extends { date: string }>(items: Item[], range: DateRange): Item[] {
@@ -112,7 +113,7 @@ export class ReplayProvider implements MarketDataProvider {
   }
 
   fetchFundamentals(): Promise<Fundamentals> {
-    return Promise.resolve({ consensus: null, floatShares: null });
+    return Promise.resolve(NO_FUNDAMENTALS);
   }
 
   private listStocks(market: string): ReplayStock[] {

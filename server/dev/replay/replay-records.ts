@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { findExchange } from '../../src/exchanges/exchanges.js';
+import { EXCHANGES } from '../../src/exchanges/exchanges.js';
 
+const EXCHANGES_BY_CODE = new Map(EXCHANGES.map((exchange) => [exchange.code, exchange]));
 /** The replay files' spellings that differ from the exchange table's. */
 const EXCHANGE_CODES = new Map([
   ['HKEX', 'HK'],
@@ -10,7 +11,7 @@ const EXCHANGE_CODES = new Map([
 
 const exchangeSchema = z
   .string()
-  .transform((code) => findExchange(EXCHANGE_CODES.get(code) ?? code))
+  .transform((code) => EXCHANGES_BY_CODE.get(EXCHANGE_CODES.get(code) ?? code))
   .nonoptional('is not in the exchange table');
 
 const stockRecordSchema = z.object({ ticker: z.string().trim().min(1), exchange: exchangeSchema });

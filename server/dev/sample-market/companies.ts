@@ -1,14 +1,12 @@
-import { getCurrencyUnit } from '../../src/exchanges/currencies.js';
-import { isOtcExchange, type Exchange } from '../../src/exchanges/exchanges.js';
+import { getCurrencyUnit, getUsualPriceCurrency } from '../../src/exchanges/currencies.js';
+import type { Exchange } from '../../src/exchanges/exchanges.js';
 import type { Listing } from '../../src/providers/market-data-provider.js';
 import { drawCompanyName, drawTicker } from './company-identity.js';
-import { getExchangeProfile, selectExchange } from './exchange-profiles.js';
+import { getExchangeProfile, isOtcExchange, selectExchange } from './exchange-profiles.js';
 import { UNITS_PER_USD } from './fx-rates.js';
 import { WEIGHTED_INDUSTRIES, type SampleIndustry } from './industries.js';
 import { RANDOM_STREAMS, SeededRandom } from './random.js';
 import { drawSplitSchedule, type SplitSchedule } from './split-schedule.js';
-
-const MINOR_CURRENCIES_BY_MARKET: Record<string, string> = { LSE: 'GBX', JSE: 'ZAC' };
 
 /** Market cap grows with this power of the price: a cheaper stock has more shares. */
 const CAP_PRICE_EXPONENT = 0.6;
@@ -49,7 +47,7 @@ function drawListing(
 ): Listing {
   const random = new SeededRandom(RANDOM_STREAMS.identity, index);
   const name = drawCompanyName(random, industry);
-  const currency = MINOR_CURRENCIES_BY_MARKET[exchange.market] ?? exchange.currency;
+  const currency = getUsualPriceCurrency(exchange.market);
   for (let collisionCount = 0; ; collisionCount++) {
     const ticker = drawTicker(random, exchange, name, collisionCount);
     const symbol = `${ticker}.${exchange.market}`;

@@ -1,4 +1,5 @@
-import { isOtcExchange, type Exchange } from '../../src/exchanges/exchanges.js';
+import type { Exchange } from '../../src/exchanges/exchanges.js';
+import { isOtcExchange } from './exchange-profiles.js';
 import type { SampleIndustry } from './industries.js';
 import type { SeededRandom } from './random.js';
 

@@ -1,4 +1,5 @@
 import { EXCHANGES, type Exchange } from '../../src/exchanges/exchanges.js';
+import { OTC_EXCHANGE_CODES } from '../../src/exchanges/market-table.js';
 import type { SeededRandom } from './random.js';
 
 /** The typical stock of an exchange. */
@@ -118,4 +119,8 @@ export function selectExchange(random: SeededRandom, companyIndex: number): Exch
 
 export function getExchangeProfile({ code }: Exchange): ExchangeProfile {
   return PROFILES_BY_EXCHANGE[code] ?? INTERNATIONAL_PROFILE;
+}
+
+export function isOtcExchange(code: string): boolean {
+  return OTC_EXCHANGE_CODES.includes(code);
 }

@@ -1,7 +1,7 @@
 import { getCurrencyUnit } from '../../src/exchanges/currencies.js';
-import { isOtcExchange } from '../../src/exchanges/exchanges.js';
 import type { AnalystConsensus, Fundamentals } from '../../src/providers/market-data-provider.js';
 import type { SampleCompany } from './companies.js';
+import { isOtcExchange } from './exchange-profiles.js';
 import { createBarReader, roundPrice } from './price-history.js';
 import { RANDOM_STREAMS, SeededRandom } from './random.js';
 import { getDilutionFactor } from './split-schedule.js';

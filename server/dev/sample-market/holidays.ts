@@ -1,5 +1,5 @@
-import { addDays, getWeekday } from '../../src/exchanges/local-time.js';
 import type { MarketHoliday } from '../../src/providers/market-data-provider.js';
+import { addDays, getWeekday } from '../../src/time.js';
 
 const [SUNDAY, MONDAY, THURSDAY, SATURDAY] = [0, 1, 4, 6];
 const US_EARLY_CLOSE_TIME = '13:00';

@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '../../src/exchanges/local-time.js';
 import { getMarketDate } from '../../src/exchanges/trading-calendar.js';
 import type {
   DailyBar,
@@ -7,6 +6,7 @@ import type {
   IntradayBar,
   Split,
 } from '../../src/providers/market-data-provider.js';
+import { MINUTE_MS } from '../../src/time.js';
 import type { SampleCompany } from './companies.js';
 import { getItem } from './get-item.js';
 import { aggregateMinutes, simulateIntradayPath } from './intraday-path.js';

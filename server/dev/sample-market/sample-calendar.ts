@@ -1,12 +1,11 @@
 import { createMemoCache } from '../../src/cache/memo-cache.js';
 import { getMarket, MARKETS } from '../../src/exchanges/exchanges.js';
-import { addDays, DAY_MS, getWeekday, MINUTE_MS } from '../../src/exchanges/local-time.js';
 import { TradingCalendar, type CalendarHoliday } from '../../src/exchanges/trading-calendar.js';
 import type { DateRange } from '../../src/providers/market-data-provider.js';
+import { addDays, getWeekday, MINUTE_MS, WEEK_MS } from '../../src/time.js';
 import { listHolidays } from './holidays.js';
 
 const FIRST_SUNDAY_MS = Date.parse('1970-01-04');
-const WEEK_MS = 7 * DAY_MS;
 const MAX_CACHED_LIST_COUNT = 1000;
 
 /** Years relative to the current one, which cover the longest chart range. */

@@ -1,6 +1,5 @@
 import { INTERVAL_MINUTE_COUNTS } from '../../src/candles/intervals.js';
 import type { Clock } from '../../src/clock.js';
-import { isOtcExchange } from '../../src/exchanges/exchanges.js';
 import { createMemoCache } from '../../src/cache/memo-cache.js';
 import type {
   CompanyProfile,
@@ -20,6 +19,7 @@ import type {
 } from '../../src/providers/market-data-provider.js';
 import { ProviderError } from '../../src/providers/provider-error.js';
 import { generateCompanies, type SampleCompany } from './companies.js';
+import { isOtcExchange } from './exchange-profiles.js';
 import { getFundamentals, getMarketCap } from './fundamentals.js';
 import { UNITS_PER_USD } from './fx-rates.js';
 import { listHolidays } from './holidays.js';

@@ -1,10 +1,9 @@
-import { splitIntoBatches } from '../../src/batches.js';
+import { listSymbols, splitIntoBatches } from '../../src/collections.js';
 import type { CoreDependencies } from '../../src/dependencies.js';
 import { MARKETS } from '../../src/exchanges/exchanges.js';
-import { listSymbols } from '../../src/ingestion/collections.js';
 import { storeLiveQuotes } from '../../src/ingestion/live-quotes.js';
-import { loadMarkets } from '../../src/ingestion/load-markets.js';
 import { vacuumQuotes } from '../../src/quotes/maintenance.js';
+import { loadMarkets } from '../load-markets.js';
 import type { SampleMarketProvider } from './sample-market-provider.js';
 
 const MARKET_CODES = MARKETS.map(({ code }) => code);

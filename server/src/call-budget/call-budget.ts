@@ -1,6 +1,6 @@
 import type { CoreDependencies } from '../dependencies.js';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../exchanges/local-time.js';
 import { ProviderError } from '../providers/provider-error.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time.js';
 import { calculateAvailableCalls, type CallPurpose } from './allocation.js';
 import { addCalls, loadDailyUsage, tryAddCalls, type DailyUsage } from './daily-usage.js';
 

@@ -2,19 +2,16 @@ import { eq, lt, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/client.js';
 import type { CoreDependencies } from '../dependencies.js';
+import { formatUtcDate } from '../time.js';
 import { callUsage } from './tables.js';
 
 /** Call counts by budget name. An unused budget is absent. */
 export type DailyUsage = Partial<Record<string, number>>;
 
 /** One budget on the UTC day of `time`. */
-export interface UsageKey {
+interface UsageKey {
   budget: string;
   time: Date;
-}
-
-function formatUtcDate(time: Date): string {
-  return time.toISOString().slice(0, 10);
 }
 
 export async function loadDailyUsage(

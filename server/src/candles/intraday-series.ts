@@ -1,8 +1,8 @@
 import { getMarketCode } from '../exchanges/exchanges.js';
-import { MINUTE_MS } from '../exchanges/local-time.js';
 import { getMarketDate } from '../exchanges/trading-calendar.js';
 import type { IntradayBar, IntradayInterval } from '../providers/market-data-provider.js';
 import type { QuoteRow } from '../quotes/tables.js';
+import { MINUTE_MS } from '../time.js';
 import { INTERVAL_MINUTE_COUNTS } from './intervals.js';
 import type { Candle, CandleSeries } from './schemas.js';
 

@@ -1,6 +1,5 @@
 import { createFetchCache } from '../cache/fetch-cache.js';
 import type { CoreDependencies } from '../dependencies.js';
-import { addDays, DAY_MS, MINUTE_MS } from '../exchanges/local-time.js';
 import { normalizeBars } from '../ingestion/normalize-bars.js';
 import type {
   DailyBar,
@@ -11,6 +10,7 @@ import type {
 import { replaceNotFound } from '../providers/not-found.js';
 import { ProviderError } from '../providers/provider-error.js';
 import type { QuoteRow } from '../quotes/tables.js';
+import { addDays, DAY_MS, MINUTE_MS } from '../time.js';
 
 /** An entry holds up to 1,500 bars. */
 const MAX_CACHED_SERIES_COUNT = 200;

@@ -1,12 +1,15 @@
 import { createFetchCache } from '../cache/fetch-cache.js';
 import type { Clock } from '../clock.js';
 import type { CoreDependencies } from '../dependencies.js';
-import { DAY_MS } from '../exchanges/local-time.js';
-import type { Fundamentals, MarketDataProvider } from '../providers/market-data-provider.js';
+import {
+  NO_FUNDAMENTALS,
+  type Fundamentals,
+  type MarketDataProvider,
+} from '../providers/market-data-provider.js';
 import { replaceNotFound } from '../providers/not-found.js';
+import { DAY_MS } from '../time.js';
 
 const MAX_CACHED_SYMBOL_COUNT = 20_000;
-const NO_FUNDAMENTALS: Fundamentals = { consensus: null, floatShares: null };
 
 /** Pass only a listed symbol, because the provider bills an unknown one too. */
 type FundamentalsLookup = (symbol: string) => Promise<Fundamentals>;

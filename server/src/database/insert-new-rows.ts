@@ -1,6 +1,6 @@
 import type { PgInsertValue, PgTable } from 'drizzle-orm/pg-core';
 
-import { splitIntoBatches } from '../batches.js';
+import { splitIntoBatches } from '../collections.js';
 import type { Database } from './client.js';
 
 /** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */

@@ -1,13 +1,12 @@
 import {
   DEFAULT_TRADING_WEEKDAYS,
   MARKET_ROWS,
-  OTC_EXCHANGE_CODES,
   TRADING_WEEKDAYS_BY_MARKET,
   VENUES_BY_MARKET,
 } from './market-table.js';
 
 /** The stocks that share a symbol suffix and a calendar. Times are local `HH:MM`. */
-export interface Market {
+interface Market {
   code: string;
   name: string;
   /** ISO 3166 alpha-2. */
@@ -55,7 +54,6 @@ export const EXCHANGES: Exchange[] = MARKETS.flatMap((market) =>
 );
 
 const MARKETS_BY_CODE = new Map(MARKETS.map((market) => [market.code, market]));
-const EXCHANGES_BY_CODE = new Map(EXCHANGES.map((exchange) => [exchange.code, exchange]));
 
 export function findMarket(code: string): Market | undefined {
   return MARKETS_BY_CODE.get(code);
@@ -68,14 +66,6 @@ export function getMarket(code: string): Market {
     throw new RangeError(`market (${code}) is not in the market table`);
   }
   return market;
-}
-
-export function findExchange(code: string): Exchange | undefined {
-  return EXCHANGES_BY_CODE.get(code);
-}
-
-export function isOtcExchange(code: string): boolean {
-  return OTC_EXCHANGE_CODES.includes(code);
 }
 
 /** Returns the suffix of `symbol`, which is not checked against the table: `US` for `BRK-B.US`. */

@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 
 import type { Database } from '../database/client.js';
 import type { MarketHoliday } from '../providers/market-data-provider.js';
-import { MINUTE_MS } from './local-time.js';
+import { MINUTE_MS } from '../time.js';
 import { marketHolidays } from './tables.js';
 import { TradingCalendar } from './trading-calendar.js';
 

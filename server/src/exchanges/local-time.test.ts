@@ -3,7 +3,7 @@ import { DateTime } from 'luxon';
 import { describe, expect, it } from 'vitest';
 
 import { MARKETS } from './exchanges.js';
-import { addDays, convertToLocalTime } from './local-time.js';
+import { convertToLocalTime } from './local-time.js';
 
 describe('convertToLocalTime', () => {
   it("agrees with Luxon in every market's time zone", () => {
@@ -26,11 +26,5 @@ describe('convertToLocalTime', () => {
     ['2026-03-08T07:00:00Z', '03:00'],
   ])('applies the start of daylight saving time at %s', (instant, expected) => {
     expect(convertToLocalTime(new Date(instant), 'America/New_York').time).toBe(expected);
-  });
-});
-
-describe('addDays', () => {
-  it('crosses a leap day', () => {
-    expect(addDays('2028-03-01', -2)).toBe('2028-02-28');
   });
 });

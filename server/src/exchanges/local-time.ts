@@ -1,10 +1,7 @@
 import { DateTime, IANAZone } from 'luxon';
 
 import { createMemoCache } from '../cache/memo-cache.js';
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+import { HOUR_MS, MINUTE_MS } from '../time.js';
 
 const MAX_CACHED_CONVERSION_COUNT = 20_000;
 
@@ -32,14 +29,4 @@ export function convertToInstant({ date, time }: LocalTime, timeZone: string): D
     DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).toMillis(),
   );
   return new Date(epochMs);
-}
-
-/** Takes and returns `YYYY-MM-DD`. `dayCount` may be negative. */
-export function addDays(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
-}
-
-/** 0 is Sunday. */
-export function getWeekday(date: string): number {
-  return new Date(date).getUTCDay();
 }

@@ -1,6 +1,7 @@
 import type { MarketHoliday } from '../providers/market-data-provider.js';
+import { addDays, getWeekday } from '../time.js';
 import { getMarket } from './exchanges.js';
-import { addDays, convertToInstant, convertToLocalTime, getWeekday } from './local-time.js';
+import { convertToInstant, convertToLocalTime } from './local-time.js';
 
 export interface CalendarHoliday extends MarketHoliday {
   market: string;

@@ -1,5 +1,5 @@
-import { DAY_MS } from '../exchanges/local-time.js';
 import type { DailyBar } from '../providers/market-data-provider.js';
+import { DAY_MS, formatUtcDate } from '../time.js';
 
 /** Big-endian: `date` is an int32 of days since 1970, and each other field is a float64. */
 const BYTE_OFFSETS = { date: 0, open: 4, high: 12, low: 20, close: 28, volume: 36 } as const;
@@ -19,7 +19,7 @@ function memoize<Key, Value>(convert: (key: Key) => Value): (key: Key) => Value 
 }
 
 const encodeDate = memoize((date: string) => Date.parse(date) / DAY_MS);
-const decodeDate = memoize((day: number) => new Date(day * DAY_MS).toISOString().slice(0, 10));
+const decodeDate = memoize((day: number) => formatUtcDate(new Date(day * DAY_MS)));
 
 export function encodeBars(bars: DailyBar[]): Buffer {
   const view = new DataView(new ArrayBuffer(bars.length * BYTES_PER_BAR));

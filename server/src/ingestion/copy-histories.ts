@@ -2,8 +2,8 @@ import { pipeline } from 'node:stream/promises';
 
 import { from as copyFrom } from 'pg-copy-streams';
 
-import { equalsAny } from './bulk-sql.js';
-import { listSymbols } from './collections.js';
+import { listSymbols } from '../collections.js';
+import { equalsAny } from '../database/bulk-sql.js';
 import type { MarketTransaction } from './market-transaction.js';
 import type { PriceHistory } from './stored-stocks.js';
 import { priceHistories } from './tables.js';

@@ -1,13 +1,13 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 
+import { indexBySymbol, listSymbols } from '../collections.js';
+import { equalsAny } from '../database/bulk-sql.js';
 import type { CoreDependencies } from '../dependencies.js';
-import { addDays } from '../exchanges/local-time.js';
 import { getMarketDate } from '../exchanges/trading-calendar.js';
 import type { DailyBar, DateRange } from '../providers/market-data-provider.js';
+import { addDays, formatUtcDate } from '../time.js';
 import { decodeBars } from './bar-encoding.js';
-import { equalsAny } from './bulk-sql.js';
-import { indexBySymbol, listSymbols } from './collections.js';
 import { selectClosedBars } from './market-context.js';
 import { runMarketTransactions, type MarketTransaction } from './market-transaction.js';
 import { mergeBars } from './merge-bars.js';
@@ -27,7 +27,7 @@ export interface FetchedHistory {
 
 /** Returns the dates to request. It ends a day after the UTC date, which eastern markets reach. */
 export function getHistoryRange(now: Date): DateRange {
-  const today = now.toISOString().slice(0, 10);
+  const today = formatUtcDate(now);
   return { from: addDays(today, -HISTORY_DAY_COUNT), to: addDays(today, 1) };
 }
 

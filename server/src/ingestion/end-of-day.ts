@@ -1,8 +1,8 @@
+import { indexBySymbol } from '../collections.js';
 import type { CoreDependencies } from '../dependencies.js';
 import { getMarketDate } from '../exchanges/trading-calendar.js';
 import type { DailyBar, EndOfDayBar } from '../providers/market-data-provider.js';
 import { decodeBars } from './bar-encoding.js';
-import { indexBySymbol } from './collections.js';
 import { advanceExchangeSessions } from './exchange-sessions.js';
 import { selectMarketCap } from './market-caps.js';
 import { selectClosedBars, type MarketContext } from './market-context.js';

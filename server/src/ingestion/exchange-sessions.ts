@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 
-import { addDays } from '../exchanges/local-time.js';
+import { groupBy, indexBySymbol } from '../collections.js';
 import type { EndOfDayBar } from '../providers/market-data-provider.js';
-import { groupBy, indexBySymbol } from './collections.js';
+import { addDays } from '../time.js';
 import { loadLatestSessionDates } from './load-status.js';
 import { selectClosedBars } from './market-context.js';
 import type { MarketTransaction } from './market-transaction.js';

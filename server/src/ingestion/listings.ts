@@ -1,8 +1,8 @@
+import { indexBySymbol } from '../collections.js';
+import { equalsAny, upsertChangedRows } from '../database/bulk-sql.js';
 import type { CoreDependencies } from '../dependencies.js';
 import type { Listing } from '../providers/market-data-provider.js';
 import { quotes } from '../quotes/tables.js';
-import { equalsAny, upsertChangedRows } from './bulk-sql.js';
-import { indexBySymbol } from './collections.js';
 import { runMarketTransaction, type MarketTransaction } from './market-transaction.js';
 import { loadMarketSymbols } from './stored-stocks.js';
 import { listings, splits } from './tables.js';

@@ -1,7 +1,7 @@
+import { indexBySymbol, listSymbols } from '../collections.js';
 import type { CoreDependencies } from '../dependencies.js';
-import { HOUR_MS } from '../exchanges/local-time.js';
 import type { DelayedQuote } from '../providers/market-data-provider.js';
-import { indexBySymbol, listSymbols } from './collections.js';
+import { HOUR_MS } from '../time.js';
 import type { MarketContext } from './market-context.js';
 import { runMarketTransactions } from './market-transaction.js';
 import { mergeBars } from './merge-bars.js';

@@ -1,7 +1,7 @@
-import { addDays } from '../exchanges/local-time.js';
 import { getMarketDate, type TradingCalendar } from '../exchanges/trading-calendar.js';
 import type { DailyBar } from '../providers/market-data-provider.js';
 import type { MediaActivity } from '../risk/media-activity.js';
+import { addDays } from '../time.js';
 import { isPositive } from './normalize-bars.js';
 import type { FxTable } from './usd-conversion.js';
 

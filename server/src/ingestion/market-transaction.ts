@@ -2,11 +2,11 @@ import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { PoolClient } from 'pg';
 
+import { groupBy } from '../collections.js';
 import type { CoreDependencies } from '../dependencies.js';
 import { findMarket, getMarketCode } from '../exchanges/exchanges.js';
 import { loadTradingCalendar } from '../exchanges/holiday-queries.js';
 import { loadMediaActivity } from '../risk/media-activity.js';
-import { groupBy } from './collections.js';
 import { runConcurrently } from './concurrency.js';
 import { loadLatestSessionDates } from './load-status.js';
 import type { MarketContext } from './market-context.js';

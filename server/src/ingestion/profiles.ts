@@ -1,6 +1,6 @@
+import { indexBySymbol, listSymbols } from '../collections.js';
 import type { CoreDependencies } from '../dependencies.js';
 import type { CompanyProfile } from '../providers/market-data-provider.js';
-import { indexBySymbol, listSymbols } from './collections.js';
 import { selectMarketCap } from './market-caps.js';
 import { runMarketTransaction } from './market-transaction.js';
 import { updateStocks } from './update-stocks.js';

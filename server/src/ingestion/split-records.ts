@@ -1,5 +1,5 @@
-import { addDays } from '../exchanges/local-time.js';
 import type { DailyBar, Split } from '../providers/market-data-provider.js';
+import { addDays } from '../time.js';
 
 export type SplitRecord = Omit<Split, 'symbol'>;
 

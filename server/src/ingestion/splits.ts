@@ -2,11 +2,10 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { and, between, eq, sql } from 'drizzle-orm';
 
-import { splitIntoBatches } from '../batches.js';
+import { listSymbols, splitIntoBatches } from '../collections.js';
 import type { CoreDependencies } from '../dependencies.js';
 import { getMarketDate } from '../exchanges/trading-calendar.js';
 import type { DateRange, Split } from '../providers/market-data-provider.js';
-import { listSymbols } from './collections.js';
 import { resetHistories } from './daily-bars.js';
 import { runMarketTransactions, type MarketTransaction } from './market-transaction.js';
 import { isPositive } from './normalize-bars.js';

@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 
-import { equalsAny } from './bulk-sql.js';
-import { groupBy, listSymbols } from './collections.js';
+import { groupBy, listSymbols } from '../collections.js';
+import { equalsAny } from '../database/bulk-sql.js';
 import { removeDuplicateSplits, type SplitRecord } from './split-records.js';
 import { listings, liveQuotes, priceHistories, splits } from './tables.js';
 

@@ -1,9 +1,8 @@
-import { splitIntoBatches } from '../batches.js';
+import { listSymbols, splitIntoBatches } from '../collections.js';
+import { upsertChangedRows } from '../database/bulk-sql.js';
 import type { CoreDependencies } from '../dependencies.js';
 import { storeQuotes } from '../quotes/store-quotes.js';
 import { riskAssessments } from '../risk/tables.js';
-import { upsertChangedRows } from './bulk-sql.js';
-import { listSymbols } from './collections.js';
 import { copyHistories } from './copy-histories.js';
 import { deriveRows } from './derive-quote.js';
 import { runMarketTransactions, type MarketTransaction } from './market-transaction.js';

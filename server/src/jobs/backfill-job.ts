@@ -1,9 +1,9 @@
 import type { Database } from '../database/client.js';
-import { MINUTE_MS } from '../exchanges/local-time.js';
 import { findSymbolsWithoutHistory } from '../ingestion/daily-bars.js';
 import { isInitialLoadComplete, markInitialLoadComplete } from '../ingestion/load-status.js';
 import { vacuumQuotes } from '../quotes/maintenance.js';
 import { recomputeSignalStatistics } from '../signal-statistics/recompute.js';
+import { MINUTE_MS } from '../time.js';
 import { loadHistoryBatch } from './history-batch.js';
 import { loadFailedSymbols, storeHistoryFailure } from './history-failures.js';
 import { loadMarketSessionDates } from './market-sessions.js';

@@ -1,5 +1,5 @@
-import { addDays, HOUR_MS } from '../exchanges/local-time.js';
 import { TradingCalendar } from '../exchanges/trading-calendar.js';
+import { addDays, HOUR_MS } from '../time.js';
 import type { Schedule } from './scheduler/schedules.js';
 
 /** Listed stocks with partial volume, then their corrections, then the complete OTC tiers. */

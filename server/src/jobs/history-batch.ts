@@ -2,17 +2,14 @@ import pLimit from 'p-limit';
 
 import { getHistoryRange, storeDailyBars, type FetchedHistory } from '../ingestion/daily-bars.js';
 import { replaceNotFound } from '../providers/not-found.js';
-import { ProviderError, type ProviderErrorKind } from '../providers/provider-error.js';
+import { ACCOUNT_ERROR_KINDS, ProviderError } from '../providers/provider-error.js';
 import type { JobDependencies } from './scheduler/job.js';
 
 const CONCURRENT_REQUEST_COUNT = 5;
-/** These affect every symbol, so there is no point in requesting the next one. */
-const ACCOUNT_ERROR_KINDS: ProviderErrorKind[] = ['unauthorized', 'quotaExceeded', 'rateLimited'];
-
 /** This many failures in a row indicate a fault of the market, not of single symbols. */
 const MAX_CONSECUTIVE_FAILURES = 20;
 
-export interface BatchResult {
+interface BatchResult {
   errorsBySymbol: Map<string, ProviderError>;
   /** True when the batch was abandoned after too many failures in a row. */
   isMarketFailing: boolean;

@@ -1,13 +1,13 @@
 import { eq } from 'drizzle-orm';
 
-import { addDays } from '../exchanges/local-time.js';
+import { indexBySymbol } from '../collections.js';
 import { getMarketDate } from '../exchanges/trading-calendar.js';
-import { indexBySymbol } from '../ingestion/collections.js';
 import { storeListings } from '../ingestion/listings.js';
 import { storeSymbolRenames } from '../ingestion/renames.js';
 import { listings } from '../ingestion/tables.js';
 import type { Listing } from '../providers/market-data-provider.js';
 import { ProviderError } from '../providers/provider-error.js';
+import { addDays } from '../time.js';
 import type { Job, JobDependencies } from './scheduler/job.js';
 import { scheduleDaily } from './scheduler/schedules.js';
 

@@ -1,7 +1,7 @@
 import { deleteUsageBefore } from '../call-budget/daily-usage.js';
-import { DAY_MS, MINUTE_MS } from '../exchanges/local-time.js';
 import { deleteExpiredNewsAndMentions } from '../news/retention.js';
 import { recomputeSignalStatistics } from '../signal-statistics/recompute.js';
+import { DAY_MS, MINUTE_MS } from '../time.js';
 import type { Job } from './scheduler/job.js';
 import { scheduleAtInterval, scheduleDaily } from './scheduler/schedules.js';
 

@@ -1,6 +1,6 @@
+import { appendToGroup } from '../collections.js';
 import type { Database } from '../database/client.js';
 import { EXCHANGES } from '../exchanges/exchanges.js';
-import { appendToGroup } from '../ingestion/collections.js';
 import { loadLatestSessionDates } from '../ingestion/load-status.js';
 
 /** Returns the latest sessions of each loaded market's exchanges, in the market table's order. */

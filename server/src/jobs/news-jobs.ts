@@ -1,9 +1,9 @@
-import { MINUTE_MS } from '../exchanges/local-time.js';
 import { isInitialLoadComplete } from '../ingestion/load-status.js';
 import { ingestReddit } from '../mentions/ingest-reddit.js';
 import { deleteRemovedPosts } from '../mentions/removed-posts.js';
 import { ingestMarketNews, ingestRequestedSymbolNews } from '../news/ingest-news.js';
 import type { RedditProvider } from '../providers/reddit-provider.js';
+import { MINUTE_MS } from '../time.js';
 import type { Job } from './scheduler/job.js';
 import { scheduleAtInterval } from './scheduler/schedules.js';
 

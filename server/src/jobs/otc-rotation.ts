@@ -1,8 +1,8 @@
 import { and, desc, inArray, sql } from 'drizzle-orm';
 
+import { listSymbols } from '../collections.js';
 import type { Database } from '../database/client.js';
 import { OTC_EXCHANGE_CODES } from '../exchanges/market-table.js';
-import { listSymbols } from '../ingestion/collections.js';
 import { listings } from '../ingestion/tables.js';
 import { quotes } from '../quotes/tables.js';
 

@@ -1,17 +1,16 @@
 import { and, eq, notInArray } from 'drizzle-orm';
 
-import { splitIntoBatches } from '../batches.js';
+import { listSymbols, splitIntoBatches } from '../collections.js';
 import type { Database } from '../database/client.js';
 import { getMarketCode } from '../exchanges/exchanges.js';
 import { loadTradingCalendar } from '../exchanges/holiday-queries.js';
-import { HOUR_MS } from '../exchanges/local-time.js';
 import { OTC_EXCHANGE_CODES } from '../exchanges/market-table.js';
-import { listSymbols } from '../ingestion/collections.js';
 import { storeLiveQuotes } from '../ingestion/live-quotes.js';
 import { listings } from '../ingestion/tables.js';
 import type { MarketDataProvider } from '../providers/market-data-provider.js';
 import { vacuumQuotes } from '../quotes/maintenance.js';
 import { findRequestedSymbols } from '../requested-symbols/queries.js';
+import { HOUR_MS } from '../time.js';
 import { getListingsJobName } from './listings-job.js';
 import { findActiveOtcSymbols, findOtcSweepSymbols } from './otc-rotation.js';
 import type { Job, JobDependencies } from './scheduler/job.js';

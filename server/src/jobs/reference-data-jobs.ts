@@ -1,14 +1,12 @@
 import { MARKETS } from '../exchanges/exchanges.js';
 import { storeHolidays } from '../exchanges/holiday-queries.js';
-import { DAY_MS, HOUR_MS } from '../exchanges/local-time.js';
 import { findListingCurrencies, storeFxRates } from '../ingestion/fx-rates.js';
 import { storeCompanyProfiles } from '../ingestion/profiles.js';
 import { vacuumQuotes } from '../quotes/maintenance.js';
+import { HOUR_MS, WEEK_MS } from '../time.js';
 import { getListingsJobName } from './listings-job.js';
 import type { Job } from './scheduler/job.js';
 import { scheduleAtInterval } from './scheduler/schedules.js';
-
-const WEEK_MS = 7 * DAY_MS;
 
 export const fxRatesJob: Job = {
   name: 'fx-rates',

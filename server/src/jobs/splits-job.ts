@@ -1,15 +1,15 @@
 import { and, between, eq } from 'drizzle-orm';
 
+import { listSymbols } from '../collections.js';
 import type { Database } from '../database/client.js';
-import { addDays } from '../exchanges/local-time.js';
 import { getMarketDate } from '../exchanges/trading-calendar.js';
-import { listSymbols } from '../ingestion/collections.js';
 import { getHistoryRange, resetHistories } from '../ingestion/daily-bars.js';
 import { runMarketTransactions } from '../ingestion/market-transaction.js';
 import { storeSplits } from '../ingestion/splits.js';
 import { splits } from '../ingestion/tables.js';
 import { recomputeQuotes } from '../ingestion/update-stocks.js';
 import { quotes } from '../quotes/tables.js';
+import { addDays } from '../time.js';
 import type { Job } from './scheduler/job.js';
 import { scheduleDaily } from './scheduler/schedules.js';
 

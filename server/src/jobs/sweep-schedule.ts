@@ -1,12 +1,12 @@
-import { MINUTE_MS } from '../exchanges/local-time.js';
 import { getMarketDate, type TradingCalendar } from '../exchanges/trading-calendar.js';
+import { MINUTE_MS } from '../time.js';
 import type { Schedule } from './scheduler/schedules.js';
 
 /** The longest delay of the provider's quotes. */
 const QUOTE_DELAY_MS = 20 * MINUTE_MS;
 export const SWEEP_INTERVAL_MS = 15 * MINUTE_MS;
 
-export interface Sweep {
+interface Sweep {
   /** Counts from 0 in each session. */
   index: number;
   startTime: Date;

@@ -1,6 +1,6 @@
 import type { CoreDependencies } from '../dependencies.js';
 import { getResumeTime, loadFeedCursors, storeFeedCursor } from '../news/feed-cursors.js';
-import { ProviderError, type ProviderErrorKind } from '../providers/provider-error.js';
+import { ACCOUNT_ERROR_KINDS, ProviderError } from '../providers/provider-error.js';
 import type { RedditListing, RedditProvider } from '../providers/reddit-provider.js';
 import { refreshNewsAndMentionFlags } from '../risk/refresh-flags.js';
 import { recountMentions } from './recount-mentions.js';
@@ -9,9 +9,6 @@ import { storeRedditItems } from './store-reddit-items.js';
 
 /** Reddit may serve a cached listing, and it lists a filtered item only after approval. */
 const POLL_OVERLAP = { minutes: 15 };
-
-/** These errors would repeat for every remaining subreddit. */
-const CLIENT_WIDE_ERROR_KINDS: ProviderErrorKind[] = ['unauthorized', 'rateLimited'];
 
 /** Omits a subreddit that fails. The next poll is its retry, so no provider error is thrown. */
 async function fetchListings(
@@ -32,7 +29,7 @@ async function fetchListings(
         throw error;
       }
       logger.warn({ err: error, subreddit }, 'Subreddit poll failed');
-      if (CLIENT_WIDE_ERROR_KINDS.includes(error.kind)) {
+      if (ACCOUNT_ERROR_KINDS.includes(error.kind)) {
         break;
       }
     }

@@ -1,8 +1,8 @@
 import { gt, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/client.js';
-import { subtractDuration } from '../durations.js';
 import { loadFeedCursors } from '../news/feed-cursors.js';
+import { subtractDuration } from '../time.js';
 import { mentionCounts, redditMentions } from './tables.js';
 
 const MENTION_WINDOW = { hours: 24 };

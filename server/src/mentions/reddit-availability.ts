@@ -1,8 +1,8 @@
 import { and, eq, gt, max } from 'drizzle-orm';
 
 import type { Database } from '../database/client.js';
-import { subtractDuration } from '../durations.js';
 import { feedCursors } from '../news/tables.js';
+import { subtractDuration } from '../time.js';
 
 /** Reddit's Data API rules ask that stored content be purged within this time. */
 const REDDIT_RETENTION = { hours: 48 };

@@ -1,7 +1,8 @@
+import { DAY_MS } from '../time.js';
 import type { NewsItemRow } from './tables.js';
 
 /** A company reuses a title such as "Trading update", so only a recent item is a copy. */
-const MAX_COPY_DELAY_MS = 24 * 60 * 60 * 1000;
+const MAX_COPY_DELAY_MS = DAY_MS;
 
 export function getTitleKey(title: string): string {
   return title.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');

@@ -2,10 +2,10 @@ import { eq, sql } from 'drizzle-orm';
 import type { DurationLike } from 'luxon';
 
 import type { Database } from '../database/client.js';
-import { subtractDuration } from '../durations.js';
+import { subtractDuration } from '../time.js';
 import { feedCursors } from './tables.js';
 
-export type FeedCursor = typeof feedCursors.$inferSelect;
+type FeedCursor = typeof feedCursors.$inferSelect;
 
 export async function loadFeedCursors(
   database: Database,

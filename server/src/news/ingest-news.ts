@@ -1,8 +1,8 @@
 import type { CoreDependencies } from '../dependencies.js';
-import { subtractDuration } from '../durations.js';
 import type { NewsProvider } from '../providers/market-data-provider.js';
 import { findRequestedSymbols } from '../requested-symbols/queries.js';
 import { refreshNewsAndMentionFlags } from '../risk/refresh-flags.js';
+import { subtractDuration } from '../time.js';
 import { convertArticles } from './articles.js';
 import { getResumeTime, loadFeedCursors, storeFeedCursor } from './feed-cursors.js';
 import { getArticleRetentionStart } from './retention.js';

@@ -1,7 +1,7 @@
 import { eq, max, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/client.js';
-import { subtractDuration } from '../durations.js';
+import { subtractDuration } from '../time.js';
 import { loadFeedCursors } from './feed-cursors.js';
 import { newsItems } from './tables.js';
 

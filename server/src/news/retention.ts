@@ -1,9 +1,9 @@
 import { and, eq, lte } from 'drizzle-orm';
 
 import type { CoreDependencies } from '../dependencies.js';
-import { subtractDuration } from '../durations.js';
 import { getRedditRetentionStart, loadRedditFetchTime } from '../mentions/reddit-availability.js';
 import { mentionCounts, redditMentions } from '../mentions/tables.js';
+import { subtractDuration } from '../time.js';
 import { feedCursors, newsItems } from './tables.js';
 
 const ARTICLE_RETENTION = { days: 30 };

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 
+import { equalsAny } from '../database/bulk-sql.js';
 import type { Database } from '../database/client.js';
 import { insertNewRows } from '../database/insert-new-rows.js';
 import type { CoreDependencies } from '../dependencies.js';
@@ -25,7 +26,7 @@ async function classifySymbols(
         or ${quotes.marketCap} < ${CAP_TIER_LIMITS_USD.small}) is true`,
     })
     .from(quotes)
-    .where(sql`${quotes.symbol} = any(${sql.param(symbols)})`);
+    .where(equalsAny(quotes.symbol, symbols));
   return new Map(rows.map(({ symbol, isSmall }) => [symbol, isSmall]));
 }
 
@@ -64,9 +65,10 @@ export async function storeNewsItems(
   const rows = items
     .map((item) => createRow(item, isSmallBySymbol, clock.now()))
     .filter(({ title, symbols }) => title !== '' && symbols.length > 0);
+  const titleKeys = rows.map(({ titleKey }) => titleKey);
   const storedRows = await database
     .select()
     .from(newsItems)
-    .where(sql`${newsItems.titleKey} = any(${sql.param(rows.map(({ titleKey }) => titleKey))})`);
+    .where(equalsAny(newsItems.titleKey, titleKeys));
   await insertNewRows(database, newsItems, dropCopies(rows, storedRows));
 }

@@ -1,12 +1,12 @@
 import { CallCounter } from '../call-budget/call-counter.js';
 import type { Clock } from '../clock.js';
-import { addDays, DAY_MS } from '../exchanges/local-time.js';
 import { getMarketDate, TradingCalendar } from '../exchanges/trading-calendar.js';
 import { EodhdClient, type InvalidRowReport } from '../providers/eodhd/client.js';
 import type { EodhdConfig } from '../providers/eodhd/config.js';
 import { createEodhdProvider } from '../providers/eodhd/eodhd-provider.js';
 import { BACKGROUND_POLICY, createEodhdTransport } from '../providers/eodhd/transport.js';
 import type { MarketFeed } from '../providers/market-feed.js';
+import { addDays, WEEK_MS } from '../time.js';
 import type { ProviderCheck } from './check-report.js';
 
 /** Liquid stocks that every route should cover. */
@@ -22,7 +22,7 @@ function listCalls(provider: MarketFeed, now: Date): Record<string, () => Promis
     getMarketDate('US', now),
   );
   const lastMonth = { from: addDays(lastSessionDate, -30), to: lastSessionDate };
-  const weekAgo = new Date(now.getTime() - 7 * DAY_MS);
+  const weekAgo = new Date(now.getTime() - WEEK_MS);
   return {
     'US symbol list': () => provider.fetchListings('US'),
     'US delistings': () => provider.fetchDelistedSymbols('US'),

@@ -1,12 +1,12 @@
 import { checkVisionModel } from '../analyses/model-check.js';
 import { systemClock } from '../clock.js';
 import { parseConfig } from '../config.js';
-import { HOUR_MS } from '../exchanges/local-time.js';
 import { eodhdConfigSchema } from '../providers/eodhd/config.js';
 import { visionConfigSchema } from '../providers/openai-compatible/config.js';
 import { createOpenAiCompatibleModel } from '../providers/openai-compatible/vision-model.js';
 import { parseRedditConfig } from '../providers/reddit/config.js';
 import { createRedditProvider } from '../providers/reddit/provider.js';
+import { HOUR_MS } from '../time.js';
 import type { CheckedService, ProviderCheck } from './check-report.js';
 import { createEodhdChecks } from './eodhd-checks.js';
 

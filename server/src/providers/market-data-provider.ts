@@ -89,6 +89,8 @@ export interface Fundamentals {
   floatShares: number | null;
 }
 
+export const NO_FUNDAMENTALS: Fundamentals = { consensus: null, floatShares: null };
+
 export interface NewsArticle {
   title: string;
   url: string;

@@ -1,8 +1,8 @@
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 
+import { upsertChangedRows } from '../database/bulk-sql.js';
 import { buildFilterRow } from '../filter-rows/build-filter-row.js';
 import { filterRows } from '../filter-rows/tables.js';
-import { upsertChangedRows } from '../ingestion/bulk-sql.js';
 import { quotes, type QuoteRow } from './tables.js';
 
 /** The only writer of `quotes`, so that `filter_rows` always agrees. Call it in a transaction. */

@@ -1,7 +1,7 @@
 import { arrayContains, eq, or } from 'drizzle-orm';
 
+import { equalsAny } from '../database/bulk-sql.js';
 import type { CoreDependencies } from '../dependencies.js';
-import { equalsAny } from '../ingestion/bulk-sql.js';
 import { recomputeStocks } from '../ingestion/update-stocks.js';
 import { loadMentionWindows } from '../mentions/queries.js';
 import { quotes } from '../quotes/tables.js';

@@ -1,12 +1,12 @@
 import { and, gte, inArray, type Column, type SQL } from 'drizzle-orm';
 
 import type { CoreDependencies } from '../dependencies.js';
-import { addDays } from '../exchanges/local-time.js';
 import { CAP_TIERS } from '../filter-rows/cap-tiers.js';
 import type { Page } from '../http/pagination.js';
 import { sortDescending, type QuoteReader } from '../quotes/quote-reader.js';
 import type { Quote } from '../quotes/schemas.js';
 import { filterRows } from '../filter-rows/tables.js';
+import { addDays, formatUtcDate } from '../time.js';
 import { buildFilterCondition } from './filters.js';
 import {
   MAX_SYMBOL_LIST_LENGTH,
@@ -26,7 +26,7 @@ const SORT_COLUMNS: Record<ScreenerSort, Column> = {
 };
 
 function buildScreenCondition(filter: ScreenerFilter, now: Date): SQL | undefined {
-  const earliestTradeDate = addDays(now.toISOString().slice(0, 10), -MAX_DAYS_WITHOUT_TRADE);
+  const earliestTradeDate = addDays(formatUtcDate(now), -MAX_DAYS_WITHOUT_TRADE);
   return and(
     gte(filterRows.lastTradeDate, earliestTradeDate),
     // Always true. It lets PostgreSQL seek to the price range within each tier of an index.

@@ -1,9 +1,8 @@
-import { splitIntoBatches } from '../batches.js';
+import { appendToGroup, groupBy, listSymbols, splitIntoBatches } from '../collections.js';
 import type { Database } from '../database/client.js';
 import type { CoreDependencies } from '../dependencies.js';
 import { getMarket } from '../exchanges/exchanges.js';
 import { computeMedian } from '../indicators/statistics.js';
-import { appendToGroup, groupBy, listSymbols } from '../ingestion/collections.js';
 import { buildPriceSeries } from '../ingestion/stock-history.js';
 import { loadStocks, STOCKS_PER_BATCH } from '../ingestion/stored-stocks.js';
 import { listings } from '../ingestion/tables.js';

@@ -9,7 +9,7 @@ export const MAX_PRICE_USD = 5;
 
 const HOLDING_SESSION_COUNT = 5;
 
-export interface Sample {
+interface Sample {
   readingsKey: string;
   /** Over the five sessions after the readings. */
   returnPct: number;

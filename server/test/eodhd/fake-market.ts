@@ -1,12 +1,12 @@
 import type { Clock } from '../../src/clock.js';
-import { addDays, HOUR_MS, MINUTE_MS } from '../../src/exchanges/local-time.js';
 import { TradingCalendar } from '../../src/exchanges/trading-calendar.js';
 import type { Split, SymbolRename } from '../../src/providers/market-data-provider.js';
+import { addDays, HOUR_MS, MINUTE_MS } from '../../src/time.js';
 
 const QUOTE_DELAY_MS = 15 * MINUTE_MS;
 const US_LISTED_VENUES = ['NASDAQ', 'NYSE', 'AMEX'];
 
-export interface FakeStock {
+interface FakeStock {
   code: string;
   market: string;
   /** The provider's `Exchange` value. */

@@ -2,13 +2,13 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 
+import { loadMarkets } from '../../dev/load-markets.js';
 import { refreshSampleNews } from '../../dev/news/refresh-sample-news.js';
 import { createSampleDependencies } from '../../dev/sample-dependencies.js';
 import { createInputArbitrary } from '../request-arbitraries.js';
 import { createTestClient } from '../test-client.js';
 import { setUpTestDependencies } from '../test-dependencies.js';
 import { API_ROUTES } from '../../src/app.js';
-import { loadMarkets } from '../../src/ingestion/load-markets.js';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 150 };
 const STOCK_COUNT = 40;

@@ -1,6 +1,5 @@
 import { beforeEach, expect, it } from 'vitest';
 
-import { DAY_MS } from '../../src/exchanges/local-time.js';
 import { marketHolidays } from '../../src/exchanges/tables.js';
 import {
   exchangeSessions,
@@ -13,6 +12,7 @@ import {
 import { createJobs } from '../../src/jobs/job-list.js';
 import { newsItems } from '../../src/news/tables.js';
 import { quotes } from '../../src/quotes/tables.js';
+import { DAY_MS } from '../../src/time.js';
 import { FAKE_API_TOKEN } from '../eodhd/fake-eodhd-server.js';
 import { PROVIDER_FAULTS } from '../eodhd/provider-faults.js';
 import { setUpJobHarness } from '../job-harness.js';

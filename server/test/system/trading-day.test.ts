@@ -2,13 +2,13 @@ import { expect, it, vi } from 'vitest';
 
 import { loadDailyUsage } from '../../src/call-budget/daily-usage.js';
 import { MARKETS } from '../../src/exchanges/exchanges.js';
-import { DAY_MS, MINUTE_MS } from '../../src/exchanges/local-time.js';
 import { markInitialLoadComplete } from '../../src/ingestion/load-status.js';
 import { backfillJob } from '../../src/jobs/backfill-job.js';
 import { createEndOfDayJob } from '../../src/jobs/end-of-day-job.js';
 import { createJobs } from '../../src/jobs/job-list.js';
 import { createListingsJob } from '../../src/jobs/listings-job.js';
 import { storeRequestedSymbols } from '../../src/requested-symbols/queries.js';
+import { DAY_MS, MINUTE_MS } from '../../src/time.js';
 import { FAKE_ROUTES } from '../eodhd/fake-routes.js';
 import { setUpJobHarness } from '../job-harness.js';
 

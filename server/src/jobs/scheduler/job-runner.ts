@@ -6,7 +6,7 @@ import type { Job, JobDependencies } from './job.js';
 import { getRetryDelayMs } from './retry-policy.js';
 import type { JobState } from './tables.js';
 
-export interface DueJob {
+interface DueJob {
   job: Job;
   /** Undefined until the job has run once. */
   state: JobState | undefined;

@@ -1,5 +1,5 @@
-import { HOUR_MS, MINUTE_MS } from '../../exchanges/local-time.js';
 import { ProviderError } from '../../providers/provider-error.js';
+import { HOUR_MS, MINUTE_MS } from '../../time.js';
 
 const BACKOFF_FACTOR = 4;
 /** The provider bills an invalid response, so it is not requested again without limit. */

@@ -1,6 +1,7 @@
 import { getMarket } from '../../exchanges/exchanges.js';
-import { addDays, convertToInstant } from '../../exchanges/local-time.js';
+import { convertToInstant } from '../../exchanges/local-time.js';
 import { getMarketDate, type TradingCalendar } from '../../exchanges/trading-calendar.js';
+import { addDays } from '../../time.js';
 
 /**
  * Returns a job's latest scheduled time at or before `now`, or null when it must not run now.

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { addDays } from '../../exchanges/local-time.js';
 import { getMarketDate, TradingCalendar } from '../../exchanges/trading-calendar.js';
+import { addDays } from '../../time.js';
 import type { DateRange, Split, SymbolRename } from '../market-data-provider.js';
 import { rowListSchema, type EodhdClient } from './client.js';
 import { codeSchema, optionalNumberSchema } from './fields.js';

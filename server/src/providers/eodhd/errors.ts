@@ -1,17 +1,6 @@
 import { HTTPError } from 'ky';
 
-import { ProviderError, type ProviderErrorKind } from '../provider-error.js';
-
-const ERROR_KINDS_BY_STATUS: Partial<Record<number, ProviderErrorKind>> = {
-  400: 'invalidRequest',
-  401: 'unauthorized',
-  402: 'quotaExceeded',
-  403: 'forbidden',
-  404: 'notFound',
-  422: 'invalidRequest',
-  423: 'forbidden',
-  429: 'rateLimited',
-};
+import { ERROR_KINDS_BY_STATUS, ProviderError } from '../provider-error.js';
 
 /** Uses no text from `error`: its URL holds the token, and a response body may repeat it. */
 export function convertRequestError(route: string, error: unknown): ProviderError {

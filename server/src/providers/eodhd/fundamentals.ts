@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
-import type { AnalystConsensus, Fundamentals } from '../market-data-provider.js';
-import { replaceNotFound } from '../not-found.js';
+import {
+  NO_FUNDAMENTALS,
+  type AnalystConsensus,
+  type Fundamentals,
+} from '../market-data-provider.js';
 import type { EodhdClient } from './client.js';
 import { missingValueSchema, optionalPositiveSchema } from './fields.js';
-
-const NO_FUNDAMENTALS: Fundamentals = { consensus: null, floatShares: null };
 
 /** The provider's `Rating` is the analysts' mean, from 1 to 5. */
 const RATINGS_BY_SCORE: Partial<Record<number, AnalystConsensus['rating']>> = {
@@ -55,5 +56,5 @@ export function fetchFundamentals(client: EodhdClient, symbol: string): Promise<
   // With two or more sections in the filter, the body is keyed by section name.
   const query = { filter: 'AnalystRatings,SharesStats' };
   const request = { route: 'fundamentals', subject: symbol, query, callCount: 10 };
-  return replaceNotFound(client.fetchBody(request, fundamentalsBodySchema), NO_FUNDAMENTALS);
+  return client.fetchBody(request, fundamentalsBodySchema);
 }

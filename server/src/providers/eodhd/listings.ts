@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getMarket } from '../../exchanges/exchanges.js';
+import { getUsualPriceCurrency } from '../../exchanges/currencies.js';
 import type { Listing } from '../market-data-provider.js';
 import type { EodhdClient } from './client.js';
 import { codeSchema, optionalTextSchema } from './fields.js';
@@ -30,11 +30,6 @@ const MINOR_UNIT_CODES = new Map([
   ['ZAc', 'ZAC'],
 ]);
 
-const MINOR_UNITS_BY_MARKET = new Map([
-  ['LSE', 'GBX'],
-  ['JSE', 'ZAC'],
-]);
-
 const listingRowSchema = z.object({
   Code: codeSchema,
   Name: optionalTextSchema,
@@ -43,10 +38,9 @@ const listingRowSchema = z.object({
   Type: optionalTextSchema,
 });
 
-/** A value that is not a currency code becomes the unit in which the market usually quotes. */
 function normalizeCurrency(currency: string | null, market: string): string {
   if (currency === null || !/^[a-z]{3}$/i.test(currency)) {
-    return MINOR_UNITS_BY_MARKET.get(market) ?? getMarket(market).currency;
+    return getUsualPriceCurrency(market);
   }
   return MINOR_UNIT_CODES.get(currency) ?? currency.toUpperCase();
 }

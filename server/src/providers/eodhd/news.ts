@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formatUtcDate } from '../../time.js';
 import type { NewsArticle } from '../market-data-provider.js';
 import { replaceNotFound } from '../not-found.js';
 import type { EodhdClient } from './client.js';
@@ -31,7 +32,7 @@ export async function fetchNews(
 ): Promise<NewsArticle[]> {
   const query = {
     s: symbol,
-    from: since.toISOString().slice(0, 10),
+    from: formatUtcDate(since),
     limit: symbol === undefined ? GENERAL_FEED_LIMIT : SYMBOL_FEED_LIMIT,
   };
   const response = client.fetchRows({ route: 'news', query, callCount: 10 }, articleRowSchema);

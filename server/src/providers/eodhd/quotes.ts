@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { splitIntoBatches } from '../../batches.js';
+import { splitIntoBatches } from '../../collections.js';
 import type { DelayedQuote, FxRate } from '../market-data-provider.js';
 import { replaceNotFound } from '../not-found.js';
 import { rowListSchema, type EodhdClient } from './client.js';

@@ -6,7 +6,7 @@ import { convertRequestError } from './errors.js';
 
 const MAX_RETRY_AFTER_MS = 60_000;
 
-export interface RequestPolicy {
+interface RequestPolicy {
   /** Covers all attempts and the response body. */
   timeoutMs: number;
   /** Retries after a 429, a 5xx or a network error. */

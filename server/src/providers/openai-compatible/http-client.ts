@@ -1,6 +1,6 @@
 import ky, { HTTPError, type RetryOptions } from 'ky';
 
-import { ProviderError, type ProviderErrorKind } from '../provider-error.js';
+import { ERROR_KINDS_BY_STATUS, ProviderError } from '../provider-error.js';
 import type { VisionConfig } from './config.js';
 
 const MAX_RETRY_COUNT = 2;
@@ -10,14 +10,6 @@ const MAX_RETRY_DELAY_SECONDS = 5;
 const EXHAUSTED_QUOTA_PATTERN =
   /insufficient_quota|credit_balance_exhausted|(spend|usage)_limit_exceeded/;
 
-const ERROR_KIND_BY_STATUS: Record<number, ProviderErrorKind> = {
-  400: 'invalidRequest',
-  401: 'unauthorized',
-  403: 'forbidden',
-  404: 'notFound',
-  429: 'rateLimited',
-};
-
 /** The message omits the response body, which can quote the API key or the request. */
 async function convertHttpError({ response }: HTTPError): Promise<ProviderError> {
   const message = `Vision model responded with status ${response.status}`;
@@ -25,7 +17,7 @@ async function convertHttpError({ response }: HTTPError): Promise<ProviderError>
     return new ProviderError('quotaExceeded', `${message}: the account's quota is exhausted`);
   }
   return new ProviderError(
-    ERROR_KIND_BY_STATUS[response.status] ?? 'unavailable',
+    ERROR_KINDS_BY_STATUS[response.status] ?? 'unavailable',
     message,
     Number(response.headers.get('Retry-After')) || undefined,
   );

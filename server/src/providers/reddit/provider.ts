@@ -1,5 +1,5 @@
-import { splitIntoBatches } from '../../batches.js';
 import type { Clock } from '../../clock.js';
+import { splitIntoBatches } from '../../collections.js';
 import type { RedditListing, RedditProvider } from '../reddit-provider.js';
 import { RedditClient } from './client.js';
 import type { RedditConfig } from './config.js';

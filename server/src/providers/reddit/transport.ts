@@ -1,7 +1,7 @@
 import ky, { type Options } from 'ky';
 import type { z } from 'zod';
 
-import { ProviderError, type ProviderErrorKind } from '../provider-error.js';
+import { ERROR_KINDS_BY_STATUS, ProviderError } from '../provider-error.js';
 import type { RedditConfig } from './config.js';
 
 export interface RedditResponse {
@@ -10,15 +10,6 @@ export interface RedditResponse {
   headers: Headers;
   body: string;
 }
-
-const ERROR_KIND_BY_STATUS: Partial<Record<number, ProviderErrorKind>> = {
-  302: 'notFound', // An unknown subreddit redirects to the search page.
-  400: 'invalidRequest',
-  401: 'unauthorized',
-  403: 'forbidden',
-  404: 'notFound',
-  429: 'rateLimited',
-};
 
 /** Resolves for every status, and rejects only when no complete response arrives. */
 export async function sendRequest(
@@ -50,7 +41,8 @@ export function parseResponse<Body>(
   { path, status, body }: RedditResponse,
 ): Body {
   if (status !== 200) {
-    const kind = ERROR_KIND_BY_STATUS[status] ?? 'unavailable';
+    // An unknown subreddit redirects to the search page.
+    const kind = status === 302 ? 'notFound' : (ERROR_KINDS_BY_STATUS[status] ?? 'unavailable');
     throw new ProviderError(kind, `Reddit responded to ${path} with status ${status}`);
   }
   try {

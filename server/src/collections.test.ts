@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { splitIntoBatches } from './batches.js';
+import { splitIntoBatches } from './collections.js';
 
 describe('splitIntoBatches', () => {
   it('puts the remainder in a shorter last batch', () => {

@@ -3,7 +3,7 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
-import { listSymbols } from './collections.js';
+import { listSymbols } from '../collections.js';
 
 /** Unlike `inArray`, it sends one parameter, so `values` may exceed PostgreSQL's 65,535. */
 export function equalsAny(column: PgColumn, values: string[]): SQL {

@@ -1,25 +1,28 @@
-import { splitIntoBatches } from '../batches.js';
-import type { CoreDependencies } from '../dependencies.js';
-import { EXCHANGES } from '../exchanges/exchanges.js';
-import { storeHolidays } from '../exchanges/holiday-queries.js';
-import type { EndOfDayBar, MarketDataProvider } from '../providers/market-data-provider.js';
-import { vacuumQuotes } from '../quotes/maintenance.js';
-import { recomputeSignalStatistics } from '../signal-statistics/recompute.js';
-import { runConcurrently } from './concurrency.js';
-import { getHistoryRange, replaceHistories } from './daily-bars.js';
-import { advanceExchangeSessions } from './exchange-sessions.js';
-import { findListingCurrencies, storeFxRates } from './fx-rates.js';
-import { storeListings } from './listings.js';
+import { splitIntoBatches } from '../src/collections.js';
+import type { CoreDependencies } from '../src/dependencies.js';
+import { EXCHANGES } from '../src/exchanges/exchanges.js';
+import { storeHolidays } from '../src/exchanges/holiday-queries.js';
+import { runConcurrently } from '../src/ingestion/concurrency.js';
+import { getHistoryRange, replaceHistories } from '../src/ingestion/daily-bars.js';
+import { advanceExchangeSessions } from '../src/ingestion/exchange-sessions.js';
+import { findListingCurrencies, storeFxRates } from '../src/ingestion/fx-rates.js';
+import { storeListings } from '../src/ingestion/listings.js';
 import {
   isInitialLoadComplete,
   loadLatestSessionDates,
   markInitialLoadComplete,
-} from './load-status.js';
-import { runMarketTransaction, type MarketTransaction } from './market-transaction.js';
-import { storeCompanyProfiles } from './profiles.js';
-import { storeSymbolRenames } from './renames.js';
-import { storeSplits } from './splits.js';
-import { loadMarketSymbols, STOCKS_PER_BATCH } from './stored-stocks.js';
+} from '../src/ingestion/load-status.js';
+import {
+  runMarketTransaction,
+  type MarketTransaction,
+} from '../src/ingestion/market-transaction.js';
+import { storeCompanyProfiles } from '../src/ingestion/profiles.js';
+import { storeSymbolRenames } from '../src/ingestion/renames.js';
+import { storeSplits } from '../src/ingestion/splits.js';
+import { loadMarketSymbols, STOCKS_PER_BATCH } from '../src/ingestion/stored-stocks.js';
+import type { EndOfDayBar, MarketDataProvider } from '../src/providers/market-data-provider.js';
+import { vacuumQuotes } from '../src/quotes/maintenance.js';
+import { recomputeSignalStatistics } from '../src/signal-statistics/recompute.js';
 
 /** Returns the latest end-of-day bars of each market that has a session newer than the stored. */
 async function fetchNewSessions(

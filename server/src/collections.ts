@@ -24,3 +24,10 @@ export function indexBySymbol<Item extends { symbol: string }>(items: Item[]): M
 export function listSymbols(items: { symbol: string }[]): string[] {
   return [...new Set(items.map(({ symbol }) => symbol))];
 }
+
+/** The last batch may hold fewer than `batchSize` items. */
+export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}

@@ -1,16 +1,16 @@
 import { describe, expect, it, vi } from 'vitest';
 
-import { buildBars, buildReverseSplit, buildTrend } from '../../test/bar-builders.js';
+import { isInitialLoadComplete } from '../src/ingestion/load-status.js';
+import { signalStatistics } from '../src/signal-statistics/tables.js';
+import { buildBars, buildReverseSplit, buildTrend } from '../test/bar-builders.js';
 import {
   AFTER_NEXT_SESSION,
   buildListing,
   findQuoteRow,
   NEXT_SESSION_DATE,
-} from '../../test/market-ingestion.js';
-import { setUpTestDependencies } from '../../test/test-dependencies.js';
-import { signalStatistics } from '../signal-statistics/tables.js';
+} from '../test/market-ingestion.js';
+import { setUpTestDependencies } from '../test/test-dependencies.js';
 import { loadMarkets } from './load-markets.js';
-import { isInitialLoadComplete } from './load-status.js';
 
 const dependencies = await setUpTestDependencies();
 const { database, clock } = dependencies;
