@@ -7,7 +7,7 @@ import { createListingsJob } from './listings-job.js';
 import { requestedQuotesJob, usListedQuotesJob, usOtcQuotesJob } from './quote-jobs.js';
 
 const { dependencies, server, runJobsAt, loadQuote } = await setUpJobHarness(
-  ['US', 'LSE'].flatMap((market) => [createListingsJob(market), createEndOfDayJob(market)]),
+  ['US', 'LSE', 'PA'].flatMap((market) => [createListingsJob(market), createEndOfDayJob(market)]),
 );
 const BEFORE_OPEN = '2026-07-09T11:00:00Z';
 const FIRST_SWEEP_TIME = '2026-07-09T13:50:00Z';
@@ -78,5 +78,16 @@ describe('requested quotes job', () => {
     await requestSymbolsAt([...server.market.stocksBySymbol.keys()], BEFORE_OPEN);
 
     expect(await runQuoteJob(requestedQuotesJob, BEFORE_OPEN)).toHaveLength(750);
+  });
+
+  it('refreshes the other markets while one is refused', async () => {
+    server.market.addStock('AAA.LSE');
+    server.market.addStock('ZORB.PA', { livePrice: 1.5 });
+    await requestSymbolsAt(['AAA.LSE', 'ZORB.PA'], '2026-07-09T13:50:00Z');
+    server.setInterceptor(({ subject }) => (subject === 'AAA.LSE' ? { status: 403 } : undefined));
+
+    await runQuoteJob(requestedQuotesJob, '2026-07-09T14:00:00Z');
+
+    expect(await loadQuote('ZORB.PA')).toMatchObject({ price: 1.5 });
   });
 });

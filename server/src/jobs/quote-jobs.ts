@@ -1,6 +1,6 @@
 import { and, eq, notInArray } from 'drizzle-orm';
 
-import { listSymbols, splitIntoBatches } from '../collections.js';
+import { groupBy, listSymbols, splitIntoBatches } from '../collections.js';
 import type { Database } from '../database/client.js';
 import { getMarketCode } from '../exchanges/exchanges.js';
 import { loadTradingCalendar } from '../exchanges/holiday-queries.js';
@@ -23,17 +23,29 @@ const MAX_REQUEST_AGE_MS = HOUR_MS;
 /** The budget accrues hourly, and this share spreads it over the hour's runs. */
 const BUDGET_SHARE_PER_RUN = SWEEP_INTERVAL_MS / HOUR_MS;
 
+/** Requests every batch, each of one market, and then throws the first failure. */
 async function refreshQuotes(
   dependencies: JobDependencies,
   provider: MarketDataProvider,
   symbols: string[],
   signal: AbortSignal,
 ): Promise<void> {
-  for (const batch of splitIntoBatches(symbols, BATCH_SIZE)) {
+  const batches = [...groupBy(symbols, getMarketCode).values()].flatMap((marketSymbols) =>
+    splitIntoBatches(marketSymbols, BATCH_SIZE),
+  );
+  const errors: unknown[] = [];
+  for (const batch of batches) {
     signal.throwIfAborted();
-    await storeLiveQuotes(dependencies, await provider.fetchQuotes(batch));
+    try {
+      await storeLiveQuotes(dependencies, await provider.fetchQuotes(batch));
+    } catch (error) {
+      errors.push(error);
+    }
   }
   await vacuumQuotes(dependencies.database);
+  if (errors.length > 0) {
+    throw errors[0];
+  }
 }
 
 /** Returns the symbols that every US sweep covers. */
