@@ -7,17 +7,20 @@ import { mentionCounts } from '../mentions/tables.js';
 import type { QuoteReader } from '../quotes/quote-reader.js';
 import type { Quote } from '../quotes/schemas.js';
 import { filterRows } from '../filter-rows/tables.js';
-import { buildFilterCondition } from '../screener/filters.js';
+import { buildFilterCondition, buildRecentTradeCondition } from '../screener/filters.js';
 import { MOVER_LISTS } from './mover-lists.js';
 import type { MoverPage, MoversRequest } from './schemas.js';
 
 function findMoverQuotes(
   reader: QuoteReader,
   { kind, country, maxPrice, minDollarVolume, ...page }: MoversRequest,
+  now: Date,
 ): Promise<Page<Quote>> {
   const list = MOVER_LISTS[kind];
   const where = and(
     eq(filterRows.isMoverEligible, true),
+    // An exchange that the provider drops keeps its latest session forever.
+    buildRecentTradeCondition(now),
     list.where,
     country === undefined ? undefined : eq(filterRows.country, country),
     buildFilterCondition({ maxPrice, minDollarVolume }),
@@ -35,7 +38,7 @@ async function findRedditMovers(
     return { items: [], totalCount: 0, isAvailable: false };
   }
 
-  const { items, totalCount } = await findMoverQuotes(reader, request);
+  const { items, totalCount } = await findMoverQuotes(reader, request, clock.now());
   const symbols = items.map(({ symbol }) => symbol);
   const counts = await database
     .select()
@@ -61,5 +64,8 @@ export async function findMovers(
   if (request.kind === 'redditTrending') {
     return findRedditMovers(dependencies, reader, request);
   }
-  return { ...(await findMoverQuotes(reader, request)), isAvailable: true };
+  return {
+    ...(await findMoverQuotes(reader, request, dependencies.clock.now())),
+    isAvailable: true,
+  };
 }

@@ -82,6 +82,12 @@ describe('GET /movers', () => {
     expect(getSymbols(await getMovers({ kind: 'mostActive', ...filter }))).toEqual(['A.US']);
   });
 
+  it('leaves out the last session of an exchange that the provider dropped', async () => {
+    await insertLetteredQuotes([{}, { lastTradeDate: '2026-06-09', isStale: false }]);
+
+    expect(getSymbols(await getMovers({ kind: 'mostActive' }))).toEqual(['A.US']);
+  });
+
   it('applies no filter by default', async () => {
     await insertLetteredQuotes([{ country: 'GB', priceUsd: null, dollarVolume: null }]);
 

@@ -1,7 +1,10 @@
 import { and, eq, gte, inArray, lte, not, type Column, type SQL } from 'drizzle-orm';
 
 import { filterRows } from '../filter-rows/tables.js';
+import { addDays, formatUtcDate } from '../time.js';
 import type { ScreenerFilter } from './schemas.js';
+
+const MAX_DAYS_WITHOUT_TRADE = 30;
 
 type FilterName = keyof ScreenerFilter;
 type FilterValues = { [Name in FilterName]: NonNullable<ScreenerFilter[Name]> };
@@ -46,4 +49,8 @@ function buildCondition<Name extends FilterName>(
 
 export function buildFilterCondition(filter: ScreenerFilter): SQL | undefined {
   return and(...FILTER_NAMES.map((name) => buildCondition(name, filter[name] ?? null)));
+}
+
+export function buildRecentTradeCondition(now: Date): SQL {
+  return gte(filterRows.lastTradeDate, addDays(formatUtcDate(now), -MAX_DAYS_WITHOUT_TRADE));
 }

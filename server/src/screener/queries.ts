@@ -1,4 +1,4 @@
-import { and, gte, inArray, type Column, type SQL } from 'drizzle-orm';
+import { and, inArray, type Column, type SQL } from 'drizzle-orm';
 
 import type { CoreDependencies } from '../dependencies.js';
 import { CAP_TIERS } from '../filter-rows/cap-tiers.js';
@@ -6,16 +6,13 @@ import type { Page } from '../http/pagination.js';
 import { sortDescending, type QuoteReader } from '../quotes/quote-reader.js';
 import type { Quote } from '../quotes/schemas.js';
 import { filterRows } from '../filter-rows/tables.js';
-import { addDays, formatUtcDate } from '../time.js';
-import { buildFilterCondition } from './filters.js';
+import { buildFilterCondition, buildRecentTradeCondition } from './filters.js';
 import {
   MAX_SYMBOL_LIST_LENGTH,
   type ScreenerFilter,
   type ScreenerRequest,
   type ScreenerSort,
 } from './schemas.js';
-
-const MAX_DAYS_WITHOUT_TRADE = 30;
 
 const SORT_COLUMNS: Record<ScreenerSort, Column> = {
   changePct: filterRows.changePct,
@@ -26,9 +23,8 @@ const SORT_COLUMNS: Record<ScreenerSort, Column> = {
 };
 
 function buildScreenCondition(filter: ScreenerFilter, now: Date): SQL | undefined {
-  const earliestTradeDate = addDays(formatUtcDate(now), -MAX_DAYS_WITHOUT_TRADE);
   return and(
-    gte(filterRows.lastTradeDate, earliestTradeDate),
+    buildRecentTradeCondition(now),
     // Always true. It lets PostgreSQL seek to the price range within each tier of an index.
     filter.capTiers?.length ? undefined : inArray(filterRows.capTier, CAP_TIERS),
     buildFilterCondition(filter),
