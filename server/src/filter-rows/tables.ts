@@ -100,9 +100,20 @@ export const filterRows = pgTable(
       index('filter_rows_new_extreme_index')
         .on(table.changePct.desc())
         .where(sql`is_new_high or is_new_low`),
-      // The sector list, the movers of one country, and search
+      // The counts of the long movers lists
+      index('filter_rows_movers_index')
+        .on(
+          table.country,
+          table.dollarVolume,
+          table.priceUsd,
+          table.changePct,
+          table.dayRangePct,
+          table.volume,
+          table.lastTradeDate,
+        )
+        .where(sql`is_mover_eligible`),
+      // The sector list and search
       index('filter_rows_classification_index').on(table.sector, table.industry),
-      index('filter_rows_country_index').on(table.country),
       index('filter_rows_symbol_key_index').on(table.symbolKey.op('text_pattern_ops')),
       // Every search reads the whole pending list, so it is limited to 128 kB.
       index('filter_rows_name_words_index')
