@@ -2,7 +2,8 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-const DEFAULT_DRAIN_TIMEOUT_MS = 10_000;
+/** Longer than a chart analysis, so that a deployment does not abort one. */
+const DEFAULT_DRAIN_TIMEOUT_MS = 100_000;
 
 interface ServerOptions {
   /** 0 selects a free port. */
