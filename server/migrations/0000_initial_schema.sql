@@ -233,8 +233,8 @@ CREATE INDEX "filter_rows_volume_index" ON "filter_rows" USING btree ("volume" D
 CREATE INDEX "filter_rows_day_range_index" ON "filter_rows" USING btree ("day_range_pct" DESC NULLS LAST);--> statement-breakpoint
 CREATE INDEX "filter_rows_rsi_index" ON "filter_rows" USING btree ("rsi14" DESC NULLS LAST);--> statement-breakpoint
 CREATE INDEX "filter_rows_new_extreme_index" ON "filter_rows" USING btree ("change_pct" DESC NULLS LAST) WHERE is_new_high or is_new_low;--> statement-breakpoint
+CREATE INDEX "filter_rows_movers_index" ON "filter_rows" USING btree ("country","dollar_volume","price_usd","change_pct","day_range_pct","volume","last_trade_date") WHERE is_mover_eligible;--> statement-breakpoint
 CREATE INDEX "filter_rows_classification_index" ON "filter_rows" USING btree ("sector","industry");--> statement-breakpoint
-CREATE INDEX "filter_rows_country_index" ON "filter_rows" USING btree ("country");--> statement-breakpoint
 CREATE INDEX "filter_rows_symbol_key_index" ON "filter_rows" USING btree ("symbol_key" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "filter_rows_name_words_index" ON "filter_rows" USING gin ("name_words") WITH (gin_pending_list_limit=128);--> statement-breakpoint
 CREATE INDEX "listings_market_index" ON "listings" USING btree ("market");--> statement-breakpoint

@@ -106,6 +106,7 @@ describe('GET /movers', () => {
     { kind: 'unknown' },
     { country: 'USA' },
     { maxPrice: -1 },
+    { maxPrice: '' },
     { maxPrice: 'NaN' },
     { offset: '1e30' },
   ])('refuses %j', async (query) => {

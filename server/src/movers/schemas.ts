@@ -19,7 +19,11 @@ export const moverKindSchema = z
 
 export type MoverKind = z.infer<typeof moverKindSchema>;
 
-const usdAmountSchema = z.coerce.number().nonnegative().optional().describe('USD, inclusive');
+/** Coercion alone would read an empty parameter as 0. */
+const usdAmountSchema = z
+  .preprocess((value) => (value === '' ? NaN : Number(value)), z.number().nonnegative())
+  .optional()
+  .describe('USD, inclusive');
 
 export const moversRequestSchema = z.object({
   kind: moverKindSchema,
