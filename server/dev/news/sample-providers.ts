@@ -1,7 +1,7 @@
 import type { Clock } from '../../src/clock.js';
 import type { Listing, NewsProvider } from '../../src/providers/market-data-provider.js';
 import type { RedditProvider } from '../../src/providers/reddit-provider.js';
-import { MINUTE_MS } from '../../src/time.js';
+import { HOUR_MS, MINUTE_MS } from '../../src/time.js';
 import { getItem } from '../sample-market/get-item.js';
 import { SeededRandom } from '../sample-market/random.js';
 import { HEADLINE_PREDICATES, listComments, listPostTitles } from './sample-texts.js';
@@ -10,8 +10,10 @@ const ARTICLE_INTERVAL_MS = 30 * MINUTE_MS;
 const REDDIT_ITEM_INTERVAL_MS = 4 * MINUTE_MS;
 const POST_PROBABILITY = 0.03;
 
-/** The most discussed stock changes this often, so that some counts rise and others fall. */
-const TOPIC_DURATION_MS = 12 * 60 * MINUTE_MS;
+/** The other mentions go to stocks that are drawn anew for each topic. */
+const MOVER_MENTION_PROBABILITY = 0.4;
+/** Topics change this often, so that some counts rise and others fall. */
+const TOPIC_DURATION_MS = 12 * HOUR_MS;
 
 export type SampleStock = Pick<Listing, 'symbol' | 'ticker' | 'name'>;
 
@@ -61,11 +63,14 @@ export function createSampleNewsProvider(stocks: SampleStock[], clock: Clock): N
   };
 }
 
+/** `stocks` starts with the largest movers. */
 function drawDiscussedStock(stocks: SampleStock[], { time, random }: Publication): SampleStock {
   // The exponent concentrates the mentions on a few stocks.
   const rank = Math.floor(random.drawFraction() ** 3 * stocks.length);
-  const topicOffset = Math.floor(time.getTime() / TOPIC_DURATION_MS);
-  return getItem(stocks, (rank + topicOffset) % stocks.length);
+  const topicNumber = Math.floor(time.getTime() / TOPIC_DURATION_MS);
+  return random.drawBoolean(MOVER_MENTION_PROBABILITY)
+    ? getItem(stocks, rank)
+    : new SeededRandom(topicNumber, rank).drawItem(stocks);
 }
 
 export function createSampleRedditProvider(stocks: SampleStock[], clock: Clock): RedditProvider {
