@@ -16,6 +16,17 @@ import { setUpJobHarness } from '../job-harness.js';
 vi.mock('../../src/ingestion/live-quotes.js', () => ({ storeLiveQuotes: () => undefined }));
 vi.mock('../../src/ingestion/profiles.js', () => ({ storeCompanyProfiles: () => undefined }));
 vi.mock('../../src/quotes/maintenance.js');
+vi.mock('../../src/signal-statistics/recompute.js');
+vi.mock(import('../../src/ingestion/update-stocks.js'), async (importOriginal) => {
+  const { updateStocks } = await importOriginal();
+  return {
+    recomputeQuotes: () => undefined,
+    recomputeStocks: () => undefined,
+    // The US quotes select the active OTC stocks.
+    updateStocks: (transaction, symbols, getChanges) =>
+      updateStocks(transaction, transaction.market === 'US' ? symbols : [], getChanges),
+  };
+});
 
 const MARKET_CODES = MARKETS.map(({ code }) => code);
 const { dependencies, server, logLines, runJobsAt } = await setUpJobHarness(
