@@ -65,6 +65,16 @@ describe('storeDailyBars', () => {
     expect(await loadCloses(dependencies)).toEqual([1, 2]);
   });
 
+  it('scales back a last bar that was restated before its split was on record', async () => {
+    const splits = [buildReverseSplit(10, NEXT_SESSION_DATE)];
+    await ingestStocks(dependencies, [{ bars: buildBars([2, 20]), splits }]);
+    clock.setTime(DURING_NEXT_SESSION);
+
+    await storeBars(buildBars([20, 20]));
+
+    expect(await loadCloses(dependencies)).toEqual([2, 2]);
+  });
+
   it('drops the bar of a session in progress', async () => {
     clock.setTime(DURING_NEXT_SESSION);
 

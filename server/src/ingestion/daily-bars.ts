@@ -12,6 +12,7 @@ import { selectClosedBars } from './market-context.js';
 import { runMarketTransactions, type MarketTransaction } from './market-transaction.js';
 import { mergeBars } from './merge-bars.js';
 import { normalizeBars } from './normalize-bars.js';
+import { convertToStoredScale } from './split-repair.js';
 import type { StoredStock } from './stored-stocks.js';
 import { listings, priceHistories } from './tables.js';
 import { isTruncated } from './truncation.js';
@@ -64,8 +65,9 @@ function replaceBars(
   }
   // A quote lists a split from its first session on. A price restated earlier would fire alerts.
   const hasPendingSplit = splits.some(({ date }) => date > lastBar.date && date <= today);
-  if (hasPendingSplit && storedBars.length > 0) {
-    return history.bars;
+  const lastStoredBar = storedBars.at(-1);
+  if (hasPendingSplit && lastStoredBar) {
+    return mergeBars(storedBars, [convertToStoredScale(lastStoredBar, storedBars, splits, today)]);
   }
   const laterBars = storedBars.filter(({ date }) => date > lastBar.date);
   return mergeBars(laterBars, fetchedBars);

@@ -1,34 +1,16 @@
 import { indexBySymbol } from '../collections.js';
 import type { CoreDependencies } from '../dependencies.js';
 import { getMarketDate } from '../exchanges/trading-calendar.js';
-import type { DailyBar, EndOfDayBar } from '../providers/market-data-provider.js';
+import type { EndOfDayBar } from '../providers/market-data-provider.js';
 import { decodeBars } from './bar-encoding.js';
 import { advanceExchangeSessions } from './exchange-sessions.js';
 import { selectMarketCap } from './market-caps.js';
 import { selectClosedBars, type MarketContext } from './market-context.js';
 import { runMarketTransaction } from './market-transaction.js';
 import { mergeBars } from './merge-bars.js';
-import { getPriceRatio, type SplitRecord } from './split-records.js';
-import { isSplitStep, rescaleBar } from './split-repair.js';
+import { convertToStoredScale } from './split-repair.js';
 import { loadMarketSymbols, type StoredStock } from './stored-stocks.js';
 import { updateStocks, type StockChanges } from './update-stocks.js';
-
-/**
- * From a split's morning on, the provider may restate the bars before it. Beside stored bars that
- * are not restated, such a bar would show the split as a move, so it gets their scale back.
- */
-function convertToStoredScale(
-  bar: DailyBar,
-  storedBars: DailyBar[],
-  splits: SplitRecord[],
-  today: string,
-): DailyBar {
-  const previousBar = storedBars.findLast(({ date }) => date < bar.date);
-  const split = splits.find(({ date }) => date > bar.date && date <= today);
-  return previousBar && split && isSplitStep(previousBar, bar, split)
-    ? rescaleBar(bar, 1 / getPriceRatio(split))
-    : bar;
-}
 
 function applyBar(stock: StoredStock, bar: EndOfDayBar, context: MarketContext): StockChanges {
   const { history, splits } = stock;

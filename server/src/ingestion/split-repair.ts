@@ -13,7 +13,7 @@ interface PriceStep {
 }
 
 /** Returns true when the overnight move from `previousBar` to `bar` is the ratio of `split`. */
-export function isSplitStep(previousBar: DailyBar, bar: DailyBar, split: SplitRecord): boolean {
+function isSplitStep(previousBar: DailyBar, bar: DailyBar, split: SplitRecord): boolean {
   const priceRatio = getPriceRatio(split);
   const logStep = Math.log(bar.open / previousBar.close);
   return (
@@ -63,4 +63,21 @@ function repairSplit(bars: DailyBar[], split: SplitRecord): DailyBar[] {
  */
 export function repairSplits(bars: DailyBar[], splits: SplitRecord[]): DailyBar[] {
   return splits.reduce(repairSplit, bars);
+}
+
+/**
+ * From a split's morning on, the provider may restate the bars before it. Beside stored bars that
+ * are not restated, such a bar would show the split as a move, so it gets their scale back.
+ */
+export function convertToStoredScale(
+  bar: DailyBar,
+  storedBars: DailyBar[],
+  splits: SplitRecord[],
+  today: string,
+): DailyBar {
+  const previousBar = storedBars.findLast(({ date }) => date < bar.date);
+  const split = splits.find(({ date }) => date > bar.date && date <= today);
+  return previousBar && split && isSplitStep(previousBar, bar, split)
+    ? rescaleBar(bar, 1 / getPriceRatio(split))
+    : bar;
 }

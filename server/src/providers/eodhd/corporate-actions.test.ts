@@ -36,6 +36,14 @@ describe('fetchSplits', () => {
     expect(dates).toEqual(['2026-07-10', '2026-07-09', '2026-07-08', '2026-07-07', '2026-07-06']);
   });
 
+  it("keeps the other days when one day's only row is invalid", async () => {
+    server.market.splits.push(REVERSE_SPLIT);
+    const body = [{ code: 'BAD', date: '2026-07-09', split: '' }];
+    server.setInterceptor(({ query }) => (query.date === '2026-07-09' ? { body } : undefined));
+
+    expect(await provider.fetchSplits(RANGE)).toEqual([REVERSE_SPLIT]);
+  });
+
   it.each(['0.000000/20.000000', '1:20', ''])('omits the ratio %j', async (ratio) => {
     server.setResponseBody('eod-bulk-last-day', [
       { code: 'ZORB', date: '2026-07-10', split: '1.000000/20.000000' },

@@ -73,11 +73,14 @@ export async function fetchSplits(
   const bulkDates = Array.from({ length: US_BULK_DAY_COUNT }, (_, index) => addDays(today, -index))
     .filter(isInRange)
     .filter((date) => new TradingCalendar().isTradingDay('US', date));
+  const route = 'eod-bulk-last-day';
+  const bulkRows: unknown[] = [];
   for (const date of bulkDates) {
     const query = { type: 'splits', date };
-    const request = { route: 'eod-bulk-last-day', subject: 'US', query, callCount: 100 };
-    splits.push(...(await client.fetchRows(request, usBulkRowSchema)));
+    const request = { route, subject: 'US', query, callCount: 100 };
+    bulkRows.push(...(await client.fetchBody(request, rowListSchema)));
   }
+  splits.push(...client.parseRows(route, bulkRows, usBulkRowSchema));
 
   const uniqueSplits = new Map(splits.map((split) => [`${split.symbol} ${split.date}`, split]));
   return [...uniqueSplits.values()].filter(({ date }) => isInRange(date));
