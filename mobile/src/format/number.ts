@@ -57,5 +57,9 @@ export function formatChangePct(changePct: number | null): string {
 }
 
 export function formatMultiple(ratio: number | null): string {
-  return ratio === null ? MISSING_VALUE : `${formatDecimal(ratio, ratio >= 100 ? 0 : 1)}×`;
+  if (ratio === null) {
+    return MISSING_VALUE;
+  }
+  const decimalCount = ratio < 0.1 ? 2 : 1;
+  return `${formatDecimal(ratio, ratio >= 100 ? 0 : decimalCount)}×`;
 }

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 
 import { useRefreshStockData, useRiskReport } from '../../api/stockQueries';
 import type { Quote } from '../../api/types';
@@ -17,6 +17,7 @@ import { useChart } from './chart/useChart';
 import { KeyFiguresCard } from './KeyFiguresCard';
 import { QuoteHeader } from './QuoteHeader';
 import { RiskCard } from './risk/RiskCard';
+import { RiskCountButton } from './risk/RiskCountButton';
 import { SignalCard } from './signal/SignalCard';
 import { StatTiles } from './StatTiles';
 
@@ -37,6 +38,18 @@ export function StockContent({ quote, onRefresh }: StockContentProps): ReactNode
   const riskReport = useRiskReport(quote.symbol);
   const chart = useChart(quote, initialRange);
   const { startAnalysis, isStarting } = useStartAnalysis();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const riskCardRef = useRef<View>(null);
+  const riskCount = (riskReport.data?.flags ?? quote.riskFlags).length;
+
+  function scrollToRiskCard(): void {
+    if (contentRef.current) {
+      riskCardRef.current?.measureLayout(contentRef.current, (_x, y) =>
+        scrollViewRef.current?.scrollTo({ y }),
+      );
+    }
+  }
 
   function analyseChart(): void {
     const { symbol, ticker } = quote;
@@ -46,18 +59,24 @@ export function StockContent({ quote, onRefresh }: StockContentProps): ReactNode
   return (
     <>
       <ScrollContent
+        ref={scrollViewRef}
         testID="stockContent"
         refreshControl={refreshControl}
         scrollEnabled={!chart.page.hasActiveGesture}
-        contentContainerClassName="gap-2.5 px-4 pb-2"
+        contentContainerClassName="px-4 pb-2"
       >
-        <QuoteHeader quote={quote} />
-        <ChartPanel symbol={quote.symbol} chart={chart} />
-        <StatTiles quote={quote} />
-        <SignalCard quote={quote} />
-        <RiskCard report={riskReport} currency={quote.currency} />
-        <KeyFiguresCard quote={quote} riskReport={riskReport.data} />
-        <StockNewsSection symbol={quote.symbol} />
+        <View ref={contentRef} className="gap-2.5">
+          <QuoteHeader quote={quote} />
+          {riskCount > 0 && <RiskCountButton riskCount={riskCount} onPress={scrollToRiskCard} />}
+          <ChartPanel symbol={quote.symbol} chart={chart} />
+          <StatTiles quote={quote} />
+          <SignalCard quote={quote} />
+          <View ref={riskCardRef}>
+            <RiskCard report={riskReport} currency={quote.currency} />
+          </View>
+          <KeyFiguresCard quote={quote} riskReport={riskReport.data} />
+          <StockNewsSection symbol={quote.symbol} />
+        </View>
       </ScrollContent>
       <View className="px-4 py-3">
         <Button

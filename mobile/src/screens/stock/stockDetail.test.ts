@@ -87,6 +87,7 @@ describe('Stock Detail', () => {
 
   it.each([
     [4_000_000, 'Float rotation2.5×'],
+    [500_000_000, 'Float rotation0.02×'],
     [0, 'Float rotation—'],
     [null, 'Float rotation—'],
   ])('shows the rotation of a float of %s', async (floatShares, expectedText) => {

@@ -18,9 +18,18 @@ describe('risk card', () => {
 
     await launchStockDetail(app);
 
-    expect(screen.getByText('2 risks to know')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: '2 risks to know' })).toBeOnTheScreen();
     expect(screen.getByText('Under $1 for 46 trading days')).toBeOnTheScreen();
     expect(screen.getByText('Can be hard to sell')).toBeOnTheScreen();
+  });
+
+  it('is counted beside the price before its request is answered', async () => {
+    const app = await createStockApp({ riskFlags: ['lowLiquidity', 'subPennyPrice'] });
+    app.server.removeHandler('/risk');
+
+    await launchStockDetail(app);
+
+    expect(screen.getByRole('button', { name: '2 risks to know' })).toBeOnTheScreen();
   });
 
   it('does not call a stock without flags safe', async () => {
