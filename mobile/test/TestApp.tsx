@@ -37,7 +37,6 @@ export class TestApp {
     subscribeToNetwork: this.network.subscribe,
     requestConfirmation: jest.fn(async () => true),
     setSystemAppearance: jest.fn(),
-    openSystemSettings: jest.fn(async () => undefined),
     sheetScreenOptions: { presentation: 'formSheet' },
     RefreshControl,
     WebView: this.webView.Component,

@@ -39,10 +39,6 @@ export function createBrowserServices(): Partial<Services> {
       document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
       document.body.style.backgroundColor = backgroundColor;
     },
-    openSystemSettings: () => {
-      window.alert('On a phone, this opens the system settings.');
-      return Promise.resolve();
-    },
     sheetScreenOptions: {
       presentation: 'transparentModal',
       contentStyle: { justifyContent: 'flex-end', backgroundColor: 'rgba(0, 0, 0, 0.6)' },

@@ -28,7 +28,6 @@ export interface Services {
   requestConfirmation: (confirmation: Confirmation) => Promise<boolean>;
   /** Makes system dialogs, the keyboard and the root view follow the app's theme. */
   setSystemAppearance: (theme: ThemeSetting, backgroundColor: string) => void;
-  openSystemSettings: () => Promise<void>;
   sheetScreenOptions: NativeStackNavigationOptions;
   RefreshControl: ComponentType<RefreshControlProps>;
   WebView: WebViewComponent;

@@ -1,4 +1,3 @@
-import { openSettings } from 'expo-linking';
 import { RefreshControl } from 'react-native';
 import { WebView } from 'react-native-webview';
 
@@ -27,7 +26,6 @@ export function createDeviceServices(apiUrl: string): Services {
     subscribeToNetwork,
     requestConfirmation,
     setSystemAppearance,
-    openSystemSettings: openSettings,
     sheetScreenOptions: {
       presentation: 'formSheet',
       sheetAllowedDetents: 'fitToContents',

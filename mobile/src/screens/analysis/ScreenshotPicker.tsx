@@ -1,3 +1,4 @@
+import { openSettings } from 'expo-linking';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState, type ReactNode } from 'react';
@@ -51,7 +52,6 @@ function PickedImage({ uri }: { uri: string }): ReactNode {
 
 function PermissionDeniedCard(): ReactNode {
   const { t } = useTranslation();
-  const { openSystemSettings } = useServices();
   const title = t('analysis.picker.deniedTitle');
   useAnnouncement(title);
   return (
@@ -59,7 +59,7 @@ function PermissionDeniedCard(): ReactNode {
       <Button
         variant="secondary"
         label={t('analysis.picker.openSettings')}
-        onPress={() => void openSystemSettings()}
+        onPress={() => void openSettings()}
       />
     </WarningCard>
   );

@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { openSettings } from 'expo-linking';
 
 import { buildAnalysisResult, SECTION_TITLE_BY_KEY } from '../../../test/buildAnalysis';
 import { advanceTime, pressButton, typeText } from '../../../test/interactions';
 import { analyseScreenshot, getSentForms, launchAnalysis } from '../../../test/launchAnalysis';
+
+jest.mock('expo-linking');
 
 describe('Acceptance check 6: Analysis result', () => {
   it('shows 8 sections, the confidence and the trend', async () => {
@@ -76,7 +79,7 @@ describe('AI Analysis', () => {
     await pressButton('Open Settings');
 
     expect(screen.getByText('Photo access is off')).toBeOnTheScreen();
-    expect(app.services.openSystemSettings).toHaveBeenCalled();
+    expect(openSettings).toHaveBeenCalled();
   });
 
   it('says where the image goes before the first upload only', async () => {
