@@ -35,7 +35,7 @@ export function ToastHost(): ReactNode {
   return (
     <View
       role="alert"
-      className="absolute inset-x-4 flex-row items-center gap-3 rounded-card border border-borderStrong bg-surfaceRaised px-4"
+      className="absolute inset-x-4 flex-row items-center gap-3 rounded-card border border-highlight bg-highlightSurface px-4"
       style={{ bottom, pointerEvents: action ? 'auto' : 'none' }}
     >
       <AppText className="flex-1 py-3">{message}</AppText>

@@ -1,16 +1,17 @@
 import type { TFunction } from 'i18next';
 
 import type { Exchange } from '../api/types';
-
-const LABEL_BY_EXCHANGE_CODE: Record<string, string> = {
-  NASDAQ: 'Nasdaq',
-  PINK: 'OTCID / Pink',
-  GREY: 'OTC Grey',
-};
+import { getMarketCode } from '../domain/symbol';
+import { LABEL_BY_EXCHANGE_CODE } from './exchangeLabels';
 
 /** Returns the short name of an exchange, which is the same in every language. */
 export function getExchangeLabel(exchangeCode: string): string {
   return LABEL_BY_EXCHANGE_CODE[exchangeCode] ?? exchangeCode;
+}
+
+/** Returns `TSXV` for `ABC.V`, and `US` for every US venue. */
+export function getMarketLabel(symbol: string): string {
+  return getExchangeLabel(getMarketCode(symbol));
 }
 
 /** The provider can add names at any time, so one without a translation is shown as it came. */

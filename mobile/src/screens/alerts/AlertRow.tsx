@@ -10,7 +10,8 @@ import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/IconButton';
 import { Toggle } from '../../components/Toggle';
 import type { Alert } from '../../domain/alert';
-import { getMarketCode, getTicker } from '../../domain/symbol';
+import { getTicker } from '../../domain/symbol';
+import { getMarketLabel } from '../../i18n/marketNames';
 import { alertStore, findAlert, updateAlert } from '../../stores/alertStore';
 import { useLanguage } from '../../stores/settingsStore';
 import { showToast } from '../../stores/toastStore';
@@ -61,7 +62,7 @@ export function AlertRow({
       >
         <View className="flex-row items-center gap-1.5">
           <AppText variant="mono">{getTicker(symbol)}</AppText>
-          <Badge label={getMarketCode(symbol)} />
+          <Badge label={getMarketLabel(symbol)} />
         </View>
         <AppText>{condition}</AppText>
         <AppText variant="caption" color="textTertiary">

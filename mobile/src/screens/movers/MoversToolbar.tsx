@@ -52,16 +52,14 @@ export function MoversToolbar({ kind, movers }: MoversToolbarProps): ReactNode {
           role="button"
           aria-label={`${t('movers.filter.edit')}, ${filterSummary}`}
           onPress={() => navigation.navigate('MoversFilter')}
-          className="min-h-11 max-w-[65%] flex-row items-center gap-1 active:opacity-60"
+          className="min-h-11 flex-1 flex-row items-center gap-1 active:opacity-60"
         >
-          <AppText variant="link" color="highlight" className="shrink">
+          <AppText variant="link" color="highlight" numberOfLines={1} className="shrink">
             {filterSummary}
           </AppText>
           <Icon icon={ChevronDown} size={14} color="highlight" />
         </Pressable>
-        <View className="flex-1">
-          <DataAge quotes={movers?.items ?? []} className="text-right" />
-        </View>
+        <DataAge quotes={movers?.items ?? []} className="max-w-[45%] text-right" />
         {explanation.infoButton && <View className="-mx-3">{explanation.infoButton}</View>}
       </View>
       {explanation.isVisible && (

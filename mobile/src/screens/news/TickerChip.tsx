@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { getMarketCode, getTicker } from '../../domain/symbol';
+import { getTicker } from '../../domain/symbol';
+import { getMarketLabel } from '../../i18n/marketNames';
 import { useOpenStock } from '../../navigation/useOpenStock';
 
 /** Names the market of a stock outside the US, because a ticker is unique only within its market. */
@@ -11,13 +12,13 @@ export function TickerChip({ symbol }: { symbol: string }): ReactNode {
   const { t } = useTranslation();
   const openStock = useOpenStock();
   const ticker = getTicker(symbol);
-  const marketCode = getMarketCode(symbol);
-  const isUsStock = marketCode === 'US';
+  const marketLabel = getMarketLabel(symbol);
+  const isUsStock = marketLabel === 'US';
 
   return (
     <Pressable
       role="button"
-      aria-label={t('news.openStock', { ticker: isUsStock ? ticker : `${ticker} ${marketCode}` })}
+      aria-label={t('news.openStock', { ticker: isUsStock ? ticker : `${ticker} ${marketLabel}` })}
       onPress={() => openStock(symbol)}
       className="min-h-11 justify-center active:opacity-70"
     >
@@ -25,7 +26,7 @@ export function TickerChip({ symbol }: { symbol: string }): ReactNode {
         <AppText variant="monoSmall">{ticker}</AppText>
         {!isUsStock && (
           <AppText variant="badge" color="textTertiary">
-            {marketCode}
+            {marketLabel}
           </AppText>
         )}
       </View>

@@ -55,9 +55,9 @@ describe('News', () => {
   });
 
   it('names the market on the chip of a stock outside the US', async () => {
-    await launchNews(buildNewsPage([buildNewsItem({ symbols: ['BA.US', 'BA.LSE'] })]));
+    await launchNews(buildNewsPage([buildNewsItem({ symbols: ['BA.US', 'BA.V'] })]));
 
-    expect(await screen.findByRole('button', { name: 'Open BA LSE' })).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Open BA TSXV' })).toBeVisible();
   });
 
   it('shows skeleton rows while it loads', async () => {

@@ -1,7 +1,9 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { useExchanges } from '../../api/marketQueries';
 import { useSectors } from '../../api/screenerQueries';
+import type { Exchange } from '../../api/types';
 import type { Resource } from '../../api/useResource';
 import type { Option } from '../../components/Option';
 import type { ListFilterName } from '../../domain/screenerFilter';
@@ -18,6 +20,14 @@ export interface ListFilterOption extends Option {
   description?: string;
 }
 
+function createExchangeOption(exchange: Exchange, t: TFunction): ListFilterOption {
+  const name = getExchangeName(exchange, t);
+  const shortName = getExchangeLabel(exchange.code);
+  const country = getCountryName(exchange.country, t);
+  const description = name.includes(shortName) ? country : `${shortName} · ${country}`;
+  return { value: exchange.code, label: name, description };
+}
+
 /** Industries are limited to `selectedSectors`, if any, because no stock could match the others. */
 export function useListFilterOptions(
   name: ListFilterName,
@@ -29,11 +39,7 @@ export function useListFilterOptions(
   const sectors = useSectors();
 
   if (name === 'exchanges') {
-    const data = exchanges.data?.items.map((exchange) => ({
-      value: exchange.code,
-      label: getExchangeName(exchange, t),
-      description: `${getExchangeLabel(exchange.code)} · ${getCountryName(exchange.country, t)}`,
-    }));
+    const data = exchanges.data?.items.map((exchange) => createExchangeOption(exchange, t));
     return { ...exchanges, data };
   }
 

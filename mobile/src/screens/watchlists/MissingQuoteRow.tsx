@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { ChangePill } from '../../components/ChangePill';
-import { getMarketCode, getTicker } from '../../domain/symbol';
+import { getTicker } from '../../domain/symbol';
+import { getMarketLabel } from '../../i18n/marketNames';
 import { RemovableRow, type RowIdentity } from './RemovableRow';
 
 interface MissingQuoteRowProps extends RowIdentity {
@@ -18,16 +19,16 @@ export const MissingQuoteRow = memo(function MissingQuoteRow({
 }: MissingQuoteRowProps): ReactNode {
   const { t } = useTranslation();
   const ticker = getTicker(identity.symbol);
-  const marketCode = getMarketCode(identity.symbol);
+  const marketLabel = getMarketLabel(identity.symbol);
   const message = t(`watchlists.missingQuote.${reason}`);
 
   return (
-    <RemovableRow {...identity} label={`${ticker}, ${marketCode}, ${message}`}>
+    <RemovableRow {...identity} label={`${ticker}, ${marketLabel}, ${message}`}>
       <View className="flex-row items-center gap-2.5">
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-1.5">
             <AppText variant="mono">{ticker}</AppText>
-            <Badge label={marketCode} />
+            <Badge label={marketLabel} />
           </View>
           <AppText variant="caption" color={reason === 'unavailable' ? 'warning' : 'textTertiary'}>
             {message}

@@ -31,7 +31,7 @@ export const movers: Translation<typeof english> = {
     redditTrending: '24時間の言及数と、前日からの増減です。',
   },
   badges: {
-    range: '値幅 {{percent}}%',
+    range: '{{percent}}% 値幅',
     newHigh: '52週高値',
     newLow: '52週安値',
     mentions_other: '{{count}}件',

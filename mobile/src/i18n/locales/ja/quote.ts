@@ -6,7 +6,7 @@ export const quote: Translation<typeof english> = {
   close: '{{date}}終値',
   asOf: '{{time}}時点',
   volume: '出来高 {{volume}}',
-  relativeVolume: '出来高 {{multiple}}',
+  relativeVolume: '{{multiple}} 出来高',
   riskMark: '注意すべきリスクあり',
   new: '新着',
 };

@@ -50,7 +50,7 @@ export const common: Translation<typeof english> = {
   recovery: {
     crash: {
       title: '出错了',
-      hint: '您的自选、方案和预警不受影响。',
+      hint: '你的自选、方案和预警不受影响。',
     },
     storage: {
       title: '无法读取已保存的数据',

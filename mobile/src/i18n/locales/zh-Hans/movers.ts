@@ -31,10 +31,10 @@ export const movers: Translation<typeof english> = {
     redditTrending: '24 小时内的提及次数及较前一日的增减。',
   },
   badges: {
-    range: '振幅 {{percent}}%',
+    range: '{{percent}}% 振幅',
     newHigh: '52周新高',
     newLow: '52周新低',
-    mentions_other: '提及 {{count}} 次',
+    mentions_other: '{{count}} 次提及',
   },
   mentionsAge: '提及次数统计于 {{time}}',
   emptyTitle: '此榜单暂无股票',

@@ -14,9 +14,9 @@ export const chart: Translation<typeof english> = {
   ranges: {
     '1d': '1日',
     '5d': '5日',
-    '1mo': '1月',
-    '3mo': '3月',
-    '6mo': '6月',
+    '1mo': '1個月',
+    '3mo': '3個月',
+    '6mo': '6個月',
     '1y': '1年',
     '5y': '5年',
   },

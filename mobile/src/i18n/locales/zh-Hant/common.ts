@@ -50,7 +50,7 @@ export const common: Translation<typeof english> = {
   recovery: {
     crash: {
       title: '發生錯誤',
-      hint: '您的自選清單、策略和警示不受影響。',
+      hint: '你的自選清單、策略和警示不受影響。',
     },
     storage: {
       title: '無法讀取已儲存的資料',

@@ -31,10 +31,10 @@ export const movers: Translation<typeof english> = {
     redditTrending: '24 小時內的提及次數及較前一日的增減。',
   },
   badges: {
-    range: '振幅 {{percent}}%',
+    range: '{{percent}}% 振幅',
     newHigh: '52週新高',
     newLow: '52週新低',
-    mentions_other: '提及 {{count}} 次',
+    mentions_other: '{{count}} 次提及',
   },
   mentionsAge: '提及次數統計於 {{time}}',
   emptyTitle: '此排行目前沒有股票',

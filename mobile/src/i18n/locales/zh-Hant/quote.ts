@@ -6,7 +6,7 @@ export const quote: Translation<typeof english> = {
   close: '{{date}}收盤',
   asOf: '截至 {{time}}',
   volume: '成交量 {{volume}}',
-  relativeVolume: '量比 {{multiple}}',
+  relativeVolume: '{{multiple}} 量比',
   riskMark: '有風險提醒',
   new: '新入選',
 };
