@@ -46,7 +46,7 @@ export function Header({
           <AppText
             role="heading"
             variant={titleVariant ?? (isRoot ? 'title' : 'heading')}
-            numberOfLines={1}
+            numberOfLines={2}
           >
             {title}
           </AppText>

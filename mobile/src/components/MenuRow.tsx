@@ -34,7 +34,7 @@ export function MenuRow({
       {icon && <Icon icon={icon} color={labelProps.color} />}
       <RowLabel {...labelProps} />
       {value !== undefined && (
-        <AppText color="textTertiary" numberOfLines={1} className="max-w-[55%]">
+        <AppText color="textTertiary" numberOfLines={2} className="max-w-[40%] text-right">
           {value}
         </AppText>
       )}

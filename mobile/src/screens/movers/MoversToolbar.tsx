@@ -59,7 +59,7 @@ export function MoversToolbar({ kind, movers }: MoversToolbarProps): ReactNode {
           </AppText>
           <Icon icon={ChevronDown} size={14} color="highlight" />
         </Pressable>
-        <DataAge quotes={movers?.items ?? []} className="max-w-[45%] text-right" />
+        <DataAge quotes={movers?.items ?? []} className="max-w-[55%] text-right" />
         {explanation.infoButton && <View className="-mx-3">{explanation.infoButton}</View>}
       </View>
       {explanation.isVisible && (
