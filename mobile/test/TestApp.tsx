@@ -2,9 +2,9 @@ import { act, render, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { FakeBackgroundRefresh } from '../dev/FakeBackgroundRefresh';
+import { FakeBilling } from '../dev/FakeBilling';
 import { FakeNotifier } from '../dev/FakeNotifier';
 import { defineAlertTask } from '../src/alerts/defineAlertTask';
-import { FakeBilling } from '../dev/FakeBilling';
 import { createApiClient } from '../src/api/client';
 import { App } from '../src/App';
 import type { Settings } from '../src/domain/settings';

@@ -2,8 +2,8 @@ import { buildAlert } from '../../test/buildAlert';
 import { buildQuote } from '../../test/buildQuote';
 import { TestApp } from '../../test/TestApp';
 import { alertStore } from '../stores/alertStore';
-import { flushWrites } from '../stores/persistence/writeQueue';
 import { loadStores } from '../stores/persistedStores';
+import { flushWrites } from '../stores/persistence/writeQueue';
 import { settingsStore } from '../stores/settingsStore';
 import { defineAlertTask } from './defineAlertTask';
 

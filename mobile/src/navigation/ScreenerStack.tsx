@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 
 import { ListFilterScreen } from '../screens/screener/ListFilterScreen';
 import { PresetsScreen } from '../screens/screener/PresetsScreen';
+import { ScreenerFormProvider } from '../screens/screener/ScreenerFormProvider';
 import { ScreenerResultsScreen } from '../screens/screener/ScreenerResultsScreen';
 import { ScreenerScreen } from '../screens/screener/ScreenerScreen';
-import { ScreenerFormProvider } from '../screens/screener/ScreenerFormProvider';
 import type { ScreenerStackParams } from './routes';
 
 const Stack = createNativeStackNavigator<ScreenerStackParams>();

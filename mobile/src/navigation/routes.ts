@@ -5,9 +5,9 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { CandleRange } from '../api/stockQueries';
 import type { Quote } from '../api/types';
 import type { PriceAlertType } from '../domain/alert';
-import type { CandleRange } from '../api/stockQueries';
 import type { ListFilterName, ScreenerFilter } from '../domain/screenerFilter';
 import type { ChoiceSettingName } from '../domain/settings';
 import type { ScreenerPreset } from '../stores/presetStore';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchScreener } from '../../../test/launchScreener';
 import { pressButton, pressControl, typeText } from '../../../test/interactions';
+import { launchScreener } from '../../../test/launchScreener';
 
 describe('Acceptance check 3: Filter validation', () => {
   async function runInvertedPriceRange() {
