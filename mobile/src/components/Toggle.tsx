@@ -14,11 +14,12 @@ export function Toggle({ label, isOn, onChange, isDisabled }: ToggleProps): Reac
   const { colors } = useTheme();
   return (
     <Switch
+      accessible
       accessibilityLabel={label}
+      accessibilityState={{ checked: isOn, disabled: isDisabled }}
       value={isOn}
       onValueChange={onChange}
       disabled={isDisabled}
-      accessibilityState={{ disabled: isDisabled }}
       thumbColor="white"
       trackColor={{ false: colors.borderStrong, true: colors.highlight }}
     />
