@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
@@ -10,15 +9,15 @@ import { useNumberField } from '../../components/useNumberField';
 import { MAX_PRICE_RULE } from '../../domain/settings';
 import type { RootScreenProps } from '../../navigation/routes';
 import { moversFilterStore } from '../../stores/moversFilterStore';
-import { settingsStore, useSettings } from '../../stores/settingsStore';
+import { settingsStore } from '../../stores/settingsStore';
 import { CountryPicker } from './CountryPicker';
+import { useMoversFilter } from './useMoversFilter';
 
 export function MoversFilterSheet({ navigation }: RootScreenProps<'MoversFilter'>): ReactNode {
   const { t } = useTranslation();
-  const filter = useStore(moversFilterStore);
-  const maxPrice = useSettings((settings) => settings.defaultMaxPrice);
+  const filter = useMoversFilter();
   const [country, setCountry] = useState(filter.country);
-  const priceField = useNumberField(maxPrice, MAX_PRICE_RULE);
+  const priceField = useNumberField(filter.maxPrice, MAX_PRICE_RULE);
   const volumeField = useNumberField(filter.minDollarVolume, { kind: 'quantity', isInteger: true });
 
   function applyFilter(): void {

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { useMovers } from '../../api/marketQueries';
 import type { MoverKind } from '../../api/types';
@@ -12,12 +11,12 @@ import { QuoteList } from '../../components/QuoteList';
 import { Screen } from '../../components/Screen';
 import { SearchButton } from '../../components/SearchButton';
 import { useOpenStock } from '../../navigation/useOpenStock';
-import { moversFilterStore } from '../../stores/moversFilterStore';
-import { useLanguage, useSettings } from '../../stores/settingsStore';
+import { useLanguage } from '../../stores/settingsStore';
 import { MarketStatusPill } from './MarketStatusPill';
 import { formatMoverBadge } from './moverBadge';
 import { MoversEmptyState } from './MoversEmptyState';
 import { MoversToolbar } from './MoversToolbar';
+import { useMoversFilter } from './useMoversFilter';
 
 const MOVER_KINDS: MoverKind[] = [
   'gainers',
@@ -37,15 +36,14 @@ export function MoversScreen(): ReactNode {
   const navigation = useNavigation();
   const openStock = useOpenStock();
   const [kind, setKind] = useState<MoverKind>('gainers');
-  const { country, minDollarVolume } = useStore(moversFilterStore);
-  const maxPrice = useSettings((settings) => settings.defaultMaxPrice);
-  const movers = useMovers({ kind, maxPrice, minDollarVolume, country: country ?? undefined });
+  const filter = useMoversFilter();
+  const movers = useMovers({ ...filter, kind, country: filter.country ?? undefined });
 
   return (
     <Screen
       isRoot
       title={t('tabs.movers')}
-      status={country !== null && <MarketStatusPill country={country} />}
+      status={filter.country !== null && <MarketStatusPill country={filter.country} />}
       actions={
         <>
           <IconButton
@@ -63,7 +61,7 @@ export function MoversScreen(): ReactNode {
         selectedValue={kind}
         onSelect={setKind}
       />
-      <MoversToolbar kind={kind} movers={movers.data} />
+      <MoversToolbar kind={kind} filter={filter} movers={movers.data} />
       <QuoteList
         key={kind}
         resource={movers}

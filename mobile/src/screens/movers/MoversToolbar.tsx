@@ -3,7 +3,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import type { ApiResponse, MoverKind } from '../../api/types';
 import { AppText } from '../../components/AppText';
@@ -14,19 +13,18 @@ import { formatNumberInput } from '../../domain/numberInput';
 import { formatTimestamp } from '../../format/date';
 import { formatCompactUsd } from '../../format/number';
 import { getCountryName } from '../../i18n/marketNames';
-import { moversFilterStore } from '../../stores/moversFilterStore';
-import { useLanguage, useSettings } from '../../stores/settingsStore';
+import { useLanguage } from '../../stores/settingsStore';
+import type { MoversFilter } from './useMoversFilter';
 
 interface MoversToolbarProps {
   kind: MoverKind;
+  filter: MoversFilter;
   movers: ApiResponse<'/movers'> | undefined;
 }
 
-function useFilterSummary(): string {
+function useFilterSummary({ country, maxPrice, minDollarVolume }: MoversFilter): string {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { country, minDollarVolume } = useStore(moversFilterStore);
-  const maxPrice = useSettings((settings) => settings.defaultMaxPrice);
   const parts = [
     country === null ? t('movers.filter.allCountries') : getCountryName(country, t),
     t('movers.filter.priceSummary', { price: formatNumberInput(maxPrice, 'decimal') }),
@@ -37,11 +35,11 @@ function useFilterSummary(): string {
 }
 
 /** The filter button, the age of the data, and the explanation of the current list. */
-export function MoversToolbar({ kind, movers }: MoversToolbarProps): ReactNode {
+export function MoversToolbar({ kind, filter, movers }: MoversToolbarProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
-  const filterSummary = useFilterSummary();
+  const filterSummary = useFilterSummary(filter);
   const explanation = useExplanation();
   const mentionsFetchedAt = movers?.mentionsFetchedAt ?? null;
 
@@ -54,7 +52,7 @@ export function MoversToolbar({ kind, movers }: MoversToolbarProps): ReactNode {
           onPress={() => navigation.navigate('MoversFilter')}
           className="min-h-11 flex-1 flex-row items-center gap-1 active:opacity-60"
         >
-          <AppText variant="link" color="highlight" numberOfLines={1} className="shrink">
+          <AppText variant="link" color="highlight" numberOfLines={2} className="shrink">
             {filterSummary}
           </AppText>
           <Icon icon={ChevronDown} size={14} color="highlight" />

@@ -147,6 +147,17 @@ describe('Movers filter', () => {
     });
   });
 
+  it('includes every country when the server has no US data', async () => {
+    const app = await TestApp.create();
+    app.server.setResponse('/exchanges', {
+      items: [buildExchange({ latestSessionDate: null }), buildExchange({ country: 'GB' })],
+    });
+
+    await app.launch();
+
+    expect(await screen.findByText(/^Worldwide/)).toBeVisible();
+  });
+
   it('refuses a price cap of 0', async () => {
     await launchApp();
     await pressButton(/^Change filters/);
