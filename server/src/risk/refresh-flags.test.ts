@@ -21,14 +21,12 @@ describe('spikeWithoutNews', () => {
   beforeEach(async () => {
     const bars = buildBars([...repeatValue(2, 30), { close: 4, volume: 500_000 }]);
     await ingestStocks(dependencies, [{ bars }]);
-    await database
-      .insert(feedCursors)
-      .values({
-        kind: 'marketNews',
-        name: '',
-        coveredSince: new Date('2026-06-01T00:00:00Z'),
-        fetchedAt: clock.now(),
-      });
+    await database.insert(feedCursors).values({
+      kind: 'marketNews',
+      name: '',
+      coveredSince: new Date('2026-06-01T00:00:00Z'),
+      fetchedAt: clock.now(),
+    });
   });
 
   it('is raised once the news feed is current', async () => {
