@@ -45,7 +45,7 @@ export function MoversToolbar({ kind, filter, movers }: MoversToolbarProps): Rea
 
   return (
     <View className="border-b border-border px-4">
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row items-center gap-1">
         <Pressable
           role="button"
           aria-label={`${t('movers.filter.edit')}, ${filterSummary}`}
