@@ -44,6 +44,12 @@ describe('GET /quotes', () => {
     expect(getSymbols(await getQuotes('B.US, a.us,B.US'))).toEqual(['B.US', 'A.US']);
   });
 
+  it('ignores case, spaces and a trailing comma in the list', async () => {
+    await insertQuotes(dependencies, [{ symbol: 'A.US' }, { symbol: 'B.US' }]);
+
+    expect(getSymbols(await getQuotes('a.us, B.US,'))).toEqual(['A.US', 'B.US']);
+  });
+
   it.each(['NA', 'NAN', 'TRUE', 'NULL', 'M&M', 'A"{B}'])('treats %s as text', async (ticker) => {
     await insertQuotes(dependencies, [{ symbol: `${ticker}.US` }]);
 

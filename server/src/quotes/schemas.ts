@@ -67,8 +67,8 @@ export const quotesRequestSchema = z.object({
   symbols: z
     .string()
     .describe(`Comma-separated, at most ${MAX_SYMBOL_COUNT}`)
-    .transform((list) => list.split(','))
-    .pipe(z.array(symbolSchema).max(MAX_SYMBOL_COUNT)),
+    .transform((list) => list.split(',').filter((symbol) => symbol.trim() !== ''))
+    .pipe(z.array(symbolSchema).min(1).max(MAX_SYMBOL_COUNT)),
 });
 
 const renamedSymbolSchema = z
